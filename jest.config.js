@@ -1,0 +1,83 @@
+const ESM_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'd3-',
+  'immer',
+  'internmap',
+  'react-error-boundary',
+  'react-redux',
+  'uuid',
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        presets: [
+          ['@babel/preset-env', {targets: {node: 'current'}}],
+          '@babel/preset-typescript',
+        ],
+      },
+    ],
+  },
+};
+
+const androidProject = {
+  preset: 'jest-expo/android',
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        caller: {name: 'metro', bundler: 'metro', platform: 'android'},
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/mobile/test/setup.ts'],
+};
+
+module.exports = {
+  // The first test of a file also transforms React Native when the cache is empty.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: [
+        '<rootDir>/{common,server}/src/**/*.test.ts',
+        '<rootDir>/test/**/*.test.ts',
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: [
+        '<rootDir>/server/test/**/*.test.ts',
+        '<rootDir>/dev/server/**/*.test.ts',
+      ],
+    },
+    {
+      ...androidProject,
+      displayName: 'app-unit',
+      testMatch: [
+        '<rootDir>/mobile/{src,plugins}/**/*.test.{ts,tsx}',
+        '<rootDir>/dev/app/**/*.test.ts',
+      ],
+    },
+    {
+      ...androidProject,
+      displayName: 'app-integration',
+      testMatch: ['<rootDir>/mobile/test/**/*.test.{ts,tsx}'],
+    },
+  ],
+};
