@@ -1,0 +1,73 @@
+import * as yup from 'yup';
+
+import {
+  createEnumSchema,
+  nonBlankTextSchema,
+  timestampSchema,
+} from '@bhunadi/common/src/api/primitives';
+import {isEmailAddress} from '@bhunadi/common/src/email';
+import {LANGUAGES} from '@bhunadi/common/src/languages';
+import {
+  DISPLAY_NAME_MAX_LENGTH,
+  SIGN_IN_CODE_LENGTH,
+} from '@bhunadi/common/src/limits';
+
+export const ROLES = ['farmer', 'consultant'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const SIGN_IN_CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
+
+export const codeRequestSchema = yup
+  .object({
+    email: yup
+      .string()
+      .required()
+      .test('email', '${path} must be an email address', isEmailAddress),
+    language: createEnumSchema(LANGUAGES).required(),
+  })
+  .required()
+  .strict();
+export type CodeRequest = yup.InferType<typeof codeRequestSchema>;
+
+export const sessionRequestSchema = codeRequestSchema.shape({
+  code: yup
+    .string()
+    .required()
+    .matches(
+      SIGN_IN_CODE_PATTERN,
+      `code must have ${SIGN_IN_CODE_LENGTH} digits`,
+    ),
+  disclaimerAcceptedAt: timestampSchema.required(),
+});
+export type SessionRequest = yup.InferType<typeof sessionRequestSchema>;
+
+export const profileSchema = yup
+  .object({
+    id: yup.string().required(),
+    authSubject: yup.string().required(),
+    displayName: yup.string().required(),
+    email: yup.string().required(),
+    role: createEnumSchema(ROLES).required(),
+    language: createEnumSchema(LANGUAGES).required(),
+    disclaimerAcceptedAt: timestampSchema.required(),
+    deletionRequestedAt: timestampSchema.nullable(),
+  })
+  .required()
+  .strict();
+export type Profile = yup.InferType<typeof profileSchema>;
+
+export const sessionSchema = yup
+  .object({token: yup.string().required(), profile: profileSchema})
+  .required()
+  .strict();
+export type Session = yup.InferType<typeof sessionSchema>;
+
+export const profileUpdateSchema = yup
+  .object({
+    displayName: nonBlankTextSchema.max(DISPLAY_NAME_MAX_LENGTH),
+    role: createEnumSchema(ROLES),
+    language: createEnumSchema(LANGUAGES),
+  })
+  .required()
+  .strict();
+export type ProfileUpdate = yup.InferType<typeof profileUpdateSchema>;
