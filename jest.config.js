@@ -31,6 +31,8 @@ const nodeProject = {
 };
 
 const androidProject = {
+  rootDir: 'mobile',
+  roots: ['<rootDir>', '<rootDir>/../dev/app'],
   preset: 'jest-expo/android',
   transform: {
     '\\.[jt]sx?$': [
@@ -43,7 +45,7 @@ const androidProject = {
   },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/mobile/test/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 };
 
 module.exports = {
@@ -70,14 +72,14 @@ module.exports = {
       ...androidProject,
       displayName: 'app-unit',
       testMatch: [
-        '<rootDir>/mobile/{src,plugins}/**/*.test.{ts,tsx}',
-        '<rootDir>/dev/app/**/*.test.ts',
+        '<rootDir>/{src,plugins}/**/*.test.{ts,tsx}',
+        '**/dev/app/**/*.test.ts',
       ],
     },
     {
       ...androidProject,
       displayName: 'app-integration',
-      testMatch: ['<rootDir>/mobile/test/**/*.test.{ts,tsx}'],
+      testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     },
   ],
 };
