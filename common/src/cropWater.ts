@@ -1,6 +1,6 @@
 import type {CropId} from '@bhunadi/common/src/crops';
 
-const DEFAULT_DEPLETION_FRACTION = 0.5;
+export const DEFAULT_DEPLETION_FRACTION = 0.5;
 
 /**
  * FAO-56 table 22: the fraction of available water that a crop extracts without stress.

@@ -9,8 +9,8 @@ export type WaterStatus = 'dry' | 'adequate' | 'wet' | 'waterlogged';
 export type WaterBand = {status: WaterStatus; minPct: number; maxPct: number};
 
 /** Fractions of the interval from field capacity to saturation at which each status starts. */
-const WET_EXCESS_FRACTION = 0.25;
-const WATERLOGGED_EXCESS_FRACTION = 0.7;
+export const WET_EXCESS_FRACTION = 0.25;
+export const WATERLOGGED_EXCESS_FRACTION = 0.7;
 
 const createBand = (
   status: WaterStatus,

@@ -1,0 +1,43 @@
+import type {Assessment} from '@bhunadi/server/src/engine/assessReading';
+import type {SalinityAssessment} from '@bhunadi/server/src/engine/salinity';
+import {
+  includeIf,
+  type SentenceKey,
+} from '@bhunadi/server/src/report/sentences';
+
+export const describeSalinityLevel = ({
+  eceDsM,
+  level,
+}: SalinityAssessment): SentenceKey =>
+  eceDsM === null ? 'salt.tooDry' : `salt.level.${level}`;
+
+export const describeSalinityCheck = ({
+  eceDsM,
+}: SalinityAssessment): SentenceKey =>
+  eceDsM === null ? 'salt.measureAgain' : 'salt.confirmInLab';
+
+const describeStep = ({step}: SalinityAssessment): SentenceKey[] =>
+  step ? [`salt.step.${step}`] : [];
+
+export const describeSalinity = ({
+  salinity,
+  isSoilTypeAssumed,
+  isRecentWateringSuspected,
+}: Assessment): SentenceKey[] => [
+  ...includeIf(
+    isRecentWateringSuspected && salinity.step === 'drainFirst',
+    'action.measureAgainIfWatered',
+  ),
+  describeSalinityLevel(salinity),
+  ...includeIf(
+    isSoilTypeAssumed && salinity.eceDsM !== null,
+    'caveat.assumedSoil',
+  ),
+  ...describeStep(salinity),
+  ...includeIf(
+    salinity.level !== 'low' || salinity.eceDsM === null,
+    describeSalinityCheck(salinity),
+  ),
+  'salt.totalSalts',
+  ...includeIf(salinity.isSodicitySuspected, 'salt.sodicity'),
+];
