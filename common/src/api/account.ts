@@ -1,8 +1,10 @@
-import * as yup from 'yup';
+import type * as yup from 'yup';
 
 import {
   createEnumSchema,
+  createObjectSchema,
   nonBlankTextSchema,
+  stringSchema,
   timestampSchema,
 } from '@bhunadi/common/src/api/primitives';
 import {isEmailAddress} from '@bhunadi/common/src/email';
@@ -17,21 +19,18 @@ export type Role = (typeof ROLES)[number];
 
 export const SIGN_IN_CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
 
-export const codeRequestSchema = yup
-  .object({
-    email: yup
-      .string()
-      .required()
-      .test('email', '${path} must be an email address', isEmailAddress),
-    language: createEnumSchema(LANGUAGES).required(),
-  })
+export const codeRequestSchema = createObjectSchema({
+  email: stringSchema
+    .required()
+    .test('email', '${path} must be an email address', isEmailAddress),
+  language: createEnumSchema(LANGUAGES).required(),
+})
   .required()
   .strict();
 export type CodeRequest = yup.InferType<typeof codeRequestSchema>;
 
 export const sessionRequestSchema = codeRequestSchema.shape({
-  code: yup
-    .string()
+  code: stringSchema
     .required()
     .matches(
       SIGN_IN_CODE_PATTERN,
@@ -41,33 +40,33 @@ export const sessionRequestSchema = codeRequestSchema.shape({
 });
 export type SessionRequest = yup.InferType<typeof sessionRequestSchema>;
 
-export const profileSchema = yup
-  .object({
-    id: yup.string().required(),
-    authSubject: yup.string().required(),
-    displayName: yup.string().required(),
-    email: yup.string().required(),
-    role: createEnumSchema(ROLES).required(),
-    language: createEnumSchema(LANGUAGES).required(),
-    disclaimerAcceptedAt: timestampSchema.required(),
-    deletionRequestedAt: timestampSchema.nullable(),
-  })
+export const profileSchema = createObjectSchema({
+  id: stringSchema.required(),
+  authSubject: stringSchema.required(),
+  displayName: stringSchema.required(),
+  email: stringSchema.required(),
+  role: createEnumSchema(ROLES).required(),
+  language: createEnumSchema(LANGUAGES).required(),
+  disclaimerAcceptedAt: timestampSchema.required(),
+  deletionRequestedAt: timestampSchema.nullable(),
+})
   .required()
   .strict();
 export type Profile = yup.InferType<typeof profileSchema>;
 
-export const sessionSchema = yup
-  .object({token: yup.string().required(), profile: profileSchema})
+export const sessionSchema = createObjectSchema({
+  token: stringSchema.required(),
+  profile: profileSchema,
+})
   .required()
   .strict();
 export type Session = yup.InferType<typeof sessionSchema>;
 
-export const profileUpdateSchema = yup
-  .object({
-    displayName: nonBlankTextSchema.max(DISPLAY_NAME_MAX_LENGTH),
-    role: createEnumSchema(ROLES),
-    language: createEnumSchema(LANGUAGES),
-  })
+export const profileUpdateSchema = createObjectSchema({
+  displayName: nonBlankTextSchema.max(DISPLAY_NAME_MAX_LENGTH),
+  role: createEnumSchema(ROLES),
+  language: createEnumSchema(LANGUAGES),
+})
   .required()
   .strict();
 export type ProfileUpdate = yup.InferType<typeof profileUpdateSchema>;

@@ -1,10 +1,12 @@
-import * as yup from 'yup';
+import type * as yup from 'yup';
 
 import {
   createEnumSchema,
+  createObjectSchema,
   createRangeSchema,
   dateSchema,
   nonBlankTextSchema,
+  numberSchema,
   textSchema,
   timestampSchema,
   uuidSchema,
@@ -28,11 +30,10 @@ import {STATE_IDS} from '@bhunadi/common/src/states';
 const isCompletePairOrAbsent = (value: OptionalCoordinates): boolean =>
   (typeof value.lat === 'number') === (typeof value.lon === 'number');
 
-const locatedSchema = yup
-  .object({
-    lat: createRangeSchema(LATITUDE_RANGE).nullable(),
-    lon: createRangeSchema(LONGITUDE_RANGE).nullable(),
-  })
+const locatedSchema = createObjectSchema({
+  lat: createRangeSchema(LATITUDE_RANGE).nullable(),
+  lon: createRangeSchema(LONGITUDE_RANGE).nullable(),
+})
   .required()
   .test(
     'coordinatePair',
@@ -40,7 +41,7 @@ const locatedSchema = yup
     isCompletePairOrAbsent,
   );
 
-const soilTestSchema = yup.object({
+const soilTestSchema = createObjectSchema({
   testDate: dateSchema.required(),
   ph: createRangeSchema(SOIL_TEST_RANGES.ph).nullable(),
   nitrogenKgHa: createRangeSchema(SOIL_TEST_RANGES.nitrogenKgHa).nullable(),
@@ -60,7 +61,7 @@ const readingSchema = locatedSchema.shape({
   moisturePct: createRangeSchema(MEASUREMENT_RANGES.moisturePct).required(),
   ecDsM: createRangeSchema(MEASUREMENT_RANGES.ecDsM).required(),
   tempC: createRangeSchema(MEASUREMENT_RANGES.tempC).required(),
-  sampleCount: yup.number().integer().min(1).required(),
+  sampleCount: numberSchema.integer().min(1).required(),
   capturedAt: timestampSchema.required(),
   note: textSchema.max(NOTE_MAX_LENGTH).nullable(),
 });
@@ -71,20 +72,19 @@ const fieldSchema = locatedSchema.shape({
   createdAt: timestampSchema.required(),
   updatedAt: timestampSchema.required(),
   crop: textSchema.max(CROP_MAX_LENGTH).nullable(),
-  areaAcres: yup.number().moreThan(0).max(AREA_MAX_ACRES).nullable(),
+  areaAcres: numberSchema.moreThan(0).max(AREA_MAX_ACRES).nullable(),
   clientName: textSchema.max(CLIENT_NAME_MAX_LENGTH).nullable(),
   soilType: createEnumSchema(SOIL_TYPES).nullable(),
   stateId: createEnumSchema(STATE_IDS).nullable(),
   soilTest: soilTestSchema.optional().nullable(),
 });
 
-export const analysisRequestSchema = yup
-  .object({
-    requestId: uuidSchema.required(),
-    language: createEnumSchema(LANGUAGES).required(),
-    reading: readingSchema,
-    field: fieldSchema,
-  })
+export const analysisRequestSchema = createObjectSchema({
+  requestId: uuidSchema.required(),
+  language: createEnumSchema(LANGUAGES).required(),
+  reading: readingSchema,
+  field: fieldSchema,
+})
   .required()
   .strict();
 export type AnalysisRequest = yup.InferType<typeof analysisRequestSchema>;

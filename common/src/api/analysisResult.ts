@@ -3,6 +3,7 @@ import * as yup from 'yup';
 import {
   createEnumSchema,
   createRangeSchema,
+  finiteNumberSchema,
   timestampSchema,
   uuidSchema,
 } from '@bhunadi/common/src/api/primitives';
@@ -19,16 +20,16 @@ import {MAX_SCORE, RISK_LEVELS} from '@bhunadi/common/src/riskLevel';
 const scoreSchema = createRangeSchema({min: 0, max: MAX_SCORE}).required();
 
 const weatherSchema = yup.object({
-  airTempC: yup.number().required(),
-  humidityPct: yup.number().required(),
-  rain7dMm: yup.number().required(),
-  forecastRain3dMm: yup.number().required(),
+  airTempC: finiteNumberSchema.required(),
+  humidityPct: finiteNumberSchema.required(),
+  rain7dMm: finiteNumberSchema.required(),
+  forecastRain3dMm: finiteNumberSchema.required(),
 });
 export type Weather = yup.InferType<typeof weatherSchema>;
 
 const climateSchema = yup.object({
-  degreeDays30d: yup.number().required(),
-  aridityIndex30d: yup.number().required(),
+  degreeDays30d: finiteNumberSchema.required(),
+  aridityIndex30d: finiteNumberSchema.required(),
 });
 export type Climate = yup.InferType<typeof climateSchema>;
 
@@ -50,7 +51,7 @@ export type NutrientRow = yup.InferType<typeof nutrientRowSchema>;
 
 const irrigationSchema = yup.object({
   action: createEnumSchema(IRRIGATION_ACTIONS).required(),
-  depthMm: yup.number().min(0).defined().nullable(),
+  depthMm: finiteNumberSchema.min(0).defined().nullable(),
   advice: yup.string().required(),
 });
 export type Irrigation = yup.InferType<typeof irrigationSchema>;
@@ -99,7 +100,7 @@ export const analysisResultSchema = yup
     naClIndex: scoreSchema,
     naClLevel: createEnumSchema(RISK_LEVELS).required(),
     naClAdvice: yup.string().required(),
-    eceDsM: yup.number().min(0).defined().nullable(),
+    eceDsM: finiteNumberSchema.min(0).defined().nullable(),
     irrigation: irrigationSchema.defined().nullable(),
     recommendedActions: yup.array(yup.string().required()).max(3).required(),
   })

@@ -24,20 +24,39 @@ const isUtcTimestamp = (text: string): boolean =>
 const isStorableText = (text: string): boolean =>
   !text.includes('\0') && !LONE_SURROGATE.test(text);
 
+// yup's default type error prints the value recursively, which overflows the stack on deep nesting.
+const STRING_TYPE_MESSAGE = '${path} must be a string';
+export const stringSchema = yup.string().typeError(STRING_TYPE_MESSAGE);
+export const numberSchema = yup.number().typeError('${path} must be a number');
+
+export const createObjectSchema = <Shape extends yup.ObjectShape>(
+  shape: Shape,
+): ReturnType<typeof yup.object<yup.AnyObject, Shape>> =>
+  yup.object(shape).typeError('${path} must be an object');
+
+/** JSON.parse turns 1e999 into Infinity, which yup accepts as a number. */
+export const finiteNumberSchema = numberSchema.test({
+  name: 'finite',
+  message: '${path} must be finite',
+  skipAbsent: true,
+  test: Number.isFinite,
+});
+
 const createStringSchema = (
   message: string,
   isValid: (text: string) => boolean,
 ): yup.StringSchema =>
-  yup.string().test({
+  stringSchema.test({
     name: 'format',
     message,
     skipAbsent: true,
     test: text => isValid(text ?? ''),
   });
 
-export const uuidSchema = yup
-  .string()
-  .matches(UUID_PATTERN, '${path} must be a UUID');
+export const uuidSchema = stringSchema.matches(
+  UUID_PATTERN,
+  '${path} must be a UUID',
+);
 
 export const dateSchema = createStringSchema(
   '${path} must be a calendar date in the form YYYY-MM-DD',
@@ -60,8 +79,9 @@ export const nonBlankTextSchema = textSchema.matches(
 );
 
 export const createRangeSchema = ({min, max}: Range): yup.NumberSchema =>
-  yup.number().min(min).max(max);
+  numberSchema.min(min).max(max);
 
 export const createEnumSchema = <Value extends string>(
   values: readonly Value[],
-): yup.StringSchema<Value | undefined> => yup.string<Value>().oneOf(values);
+): yup.StringSchema<Value | undefined> =>
+  yup.string<Value>().typeError(STRING_TYPE_MESSAGE).oneOf(values);
