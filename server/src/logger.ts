@@ -1,0 +1,15 @@
+import {pino, type DestinationStream, type Logger} from 'pino';
+
+type LoggedError = Error & {code?: string; responseCode?: number};
+
+/** Omits the message: PostgreSQL and SMTP servers quote addresses and other user data in it. */
+const serializeError = (error: LoggedError): object => ({
+  name: error.name,
+  code: error.code,
+  responseCode: error.responseCode,
+  stack: error.stack?.match(/(?<=^ {4}at ).+/gm),
+  cause: error.cause ? serializeError(error.cause as LoggedError) : undefined,
+});
+
+export const createLogger = (destination?: DestinationStream): Logger =>
+  pino({serializers: {error: serializeError}}, destination);

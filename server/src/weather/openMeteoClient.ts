@@ -1,0 +1,125 @@
+import * as yup from 'yup';
+
+import {DAY_MS, formatUtcDate} from '@bhunadi/server/src/weather/time';
+import {
+  WeatherResponseError,
+  type HourlyWeather,
+  type WeatherClient,
+  type WeatherQuery,
+} from '@bhunadi/server/src/weather/weatherClient';
+
+type OpenMeteoConfig = {
+  forecastUrl: string;
+  archiveUrl: string;
+  apiKey?: string;
+};
+
+const TIMEOUT_MS = 5000;
+
+/** Open-Meteo answers a date outside these limits with a 400. */
+const FORECAST_PAST_DAYS = 92;
+const FORECAST_FUTURE_DAYS = 15;
+const ARCHIVE_START_DATE = '1940-01-01';
+
+/** A 429 for too many concurrent requests has no Retry-After. */
+const DEFAULT_RETRY_AFTER_SECONDS = 5;
+const MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60;
+
+const HOURLY_VARIABLES =
+  'temperature_2m,relative_humidity_2m,precipitation,et0_fao_evapotranspiration';
+
+// readNumber checks the 3,000 elements, which would block the event loop in yup.
+const seriesSchema = yup.array().required();
+
+const responseSchema = yup
+  .object({
+    utc_offset_seconds: yup.number().oneOf([0]),
+    hourly: yup
+      .object({
+        time: seriesSchema,
+        temperature_2m: seriesSchema,
+        relative_humidity_2m: seriesSchema,
+        precipitation: seriesSchema,
+        et0_fao_evapotranspiration: seriesSchema,
+      })
+      .required(),
+  })
+  .required()
+  .strict();
+
+const readNumber = (value: unknown): number | null =>
+  typeof value === 'number' && Number.isFinite(value) ? value : null;
+
+const parseHourlyWeather = (body: unknown): HourlyWeather => {
+  const {hourly} = responseSchema.validateSync(body);
+  return new Map(
+    hourly.time.map((time, index) => [
+      // Without the Z, Date.parse would use the server's time zone.
+      Date.parse(`${time}Z`),
+      {
+        airTempC: readNumber(hourly.temperature_2m[index]),
+        humidityPct: readNumber(hourly.relative_humidity_2m[index]),
+        rainMm: readNumber(hourly.precipitation[index]),
+        et0Mm: readNumber(hourly.et0_fao_evapotranspiration[index]),
+      },
+    ]),
+  );
+};
+
+const getRetryAfterSeconds = ({status, headers}: Response): number | null => {
+  if (status !== 429) {
+    return null;
+  }
+  const seconds = Number(headers.get('Retry-After'));
+  return seconds > 0
+    ? Math.min(seconds, MAX_RETRY_AFTER_SECONDS)
+    : DEFAULT_RETRY_AFTER_SECONDS;
+};
+
+/** Returns null if neither endpoint covers the dates. */
+const selectEndpoint = (
+  {forecastUrl, archiveUrl}: OpenMeteoConfig,
+  {startDate, endDate}: WeatherQuery,
+): string | null => {
+  const forecastStartDate = formatUtcDate(
+    Date.now() - FORECAST_PAST_DAYS * DAY_MS,
+  );
+  const forecastEndDate = formatUtcDate(
+    Date.now() + FORECAST_FUTURE_DAYS * DAY_MS,
+  );
+  if (startDate < ARCHIVE_START_DATE || endDate > forecastEndDate) {
+    return null;
+  }
+  return startDate < forecastStartDate ? archiveUrl : forecastUrl;
+};
+
+export const createOpenMeteoClient = (
+  config: OpenMeteoConfig,
+): WeatherClient => ({
+  fetchHourlyWeather: async query => {
+    const endpoint = selectEndpoint(config, query);
+    if (!endpoint) {
+      return new Map();
+    }
+    const parameters = new URLSearchParams({
+      latitude: String(query.cell.lat),
+      longitude: String(query.cell.lon),
+      start_date: query.startDate,
+      end_date: query.endDate,
+      hourly: HOURLY_VARIABLES,
+      timezone: 'GMT',
+    });
+    const response = await fetch(`${endpoint}?${parameters}`, {
+      headers: config.apiKey ? {'X-Api-Key': config.apiKey} : {},
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    if (!response.ok) {
+      await response.body?.cancel();
+      throw new WeatherResponseError(
+        response.status,
+        getRetryAfterSeconds(response),
+      );
+    }
+    return parseHourlyWeather(await response.json());
+  },
+});
