@@ -28,3 +28,14 @@ export type FieldSummary = Field & {
   /** From the newest diagnosis of the most recently captured reading that has one. */
   highestRiskScore: number | null;
 };
+
+export type FieldListItem = FieldSummary & {
+  /** Null unless both the field and the list's origin have coordinates. */
+  distanceKm: number | null;
+};
+
+export type FieldSuggestions = {
+  lastStateId: StateId | null;
+  /** The most recently used first. */
+  clientNames: string[];
+};

@@ -1,0 +1,11 @@
+import {useDispatch, useSelector, useStore} from 'react-redux';
+
+import type {
+  AppDispatch,
+  AppStore,
+  RootState,
+} from '@bhunadi/mobile/src/store/createStore';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();
