@@ -63,6 +63,8 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
+      globalSetup: '<rootDir>/server/test/support/globalSetup.ts',
+      globalTeardown: '<rootDir>/server/test/support/globalTeardown.ts',
       testMatch: [
         '<rootDir>/server/test/**/*.test.ts',
         '<rootDir>/dev/server/**/*.test.ts',
