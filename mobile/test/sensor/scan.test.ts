@@ -111,3 +111,11 @@ test('an automatic reconnection does not interrupt the scan', async () => {
   await advanceTime(DISCOVERY_DURATION_MS - 1);
   expect(bluetooth.isDiscovering).toBe(true);
 });
+
+test('connecting cancels a discovery that another app started', async () => {
+  const {bluetooth, dispatch} = await setUpPhone();
+  bluetooth.isDiscovering = true;
+  dispatch(connectDevice(SENSOR));
+  await advanceTime();
+  expect(bluetooth.isDiscovering).toBe(false);
+});
