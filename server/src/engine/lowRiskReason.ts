@@ -7,6 +7,7 @@ import {isFloodedPaddy} from '@bhunadi/server/src/engine/soilFactors';
 export type LowRiskReason =
   | `${Disease}.${'minorHost' | 'tooCool' | 'tooHot' | 'moisture'}`
   | 'rootRot.floodedPaddy'
+  | 'nematode.floodedPaddy'
   | 'bacterialWilt.nonHost'
   | 'nematode.saturated'
   | 'nematode.fineTexture';
@@ -17,8 +18,8 @@ export const findLowRiskReason = (
   {pathway, terms}: PathwayScore,
   conditions: Conditions,
 ): LowRiskReason => {
-  if (disease === 'rootRot' && isFloodedPaddy(conditions)) {
-    return 'rootRot.floodedPaddy';
+  if (disease !== 'bacterialWilt' && isFloodedPaddy(conditions)) {
+    return `${disease}.floodedPaddy`;
   }
   if (disease === 'bacterialWilt' && terms.host === HOST_WEIGHTS.N) {
     return 'bacterialWilt.nonHost';

@@ -16,6 +16,7 @@ import {
 import {
   EXTREME_STATUS_MIN_FACTOR_COUNT,
   FACTOR_EFFECTS,
+  NITROGEN_FIXING_CROP_IDS,
   TRANSIENT_FACTORS,
   type RaisingFactor,
   type SoilFactor,
@@ -37,6 +38,7 @@ export type NutrientAssessment = {
   prior: Prior | null;
   loweredBy: SoilFactor[];
   raisedBy: RaisingFactor[];
+  isFixedByCrop: boolean;
 };
 
 const PRIOR_DIRECTIONS: Record<Prior, number> = {
@@ -61,11 +63,18 @@ const getRegionalPrior = (
   return statePcts ? 'lowInState' : 'lowInIndia';
 };
 
-const getOldTestPrior = (labStatus: NutrientStatus): Prior | null => {
-  if (labStatus === 'adequate') {
+const getPrior = (
+  nutrient: Nutrient,
+  oldLabStatus: NutrientStatus | null,
+  stateId: StateId | null,
+): Prior | null => {
+  if (oldLabStatus === null) {
+    return getRegionalPrior(nutrient, stateId);
+  }
+  if (oldLabStatus === 'adequate') {
     return null;
   }
-  return isShortage(labStatus) ? 'lowInOldTest' : 'highInOldTest';
+  return isShortage(oldLabStatus) ? 'lowInOldTest' : 'highInOldTest';
 };
 
 /** The prior and each factor count once; opposite directions cancel. */
@@ -94,7 +103,7 @@ const estimateStatus = (
 };
 
 export const assessNutrients = (
-  {soilTest, stateId, capturedAt}: EngineInput,
+  {soilTest, stateId, cropId, capturedAt}: EngineInput,
   conditions: Conditions,
 ): NutrientAssessment[] => {
   const factorFlags = detectSoilFactors(conditions);
@@ -106,27 +115,19 @@ export const assessNutrients = (
     const loweredBy = effects.loweredBy.filter(factor => factorFlags[factor]);
     const raisedBy = effects.raisedBy.filter(factor => factorFlags[factor]);
     const labStatus = rateLabValue(nutrient, soilTest);
-    if (labStatus && hasCurrentTest) {
-      return {
-        nutrient,
-        status: labStatus,
-        dataSource: 'labTest',
-        prior: null,
-        loweredBy,
-        raisedBy,
-      };
-    }
-    const prior = labStatus
-      ? getOldTestPrior(labStatus)
-      : getRegionalPrior(nutrient, stateId);
-    const status = estimateStatus(prior, loweredBy, raisedBy);
+    const isLabResult = hasCurrentTest && labStatus !== null;
+    const prior = isLabResult ? null : getPrior(nutrient, labStatus, stateId);
     return {
       nutrient,
-      status,
-      dataSource: 'estimate',
+      status: isLabResult
+        ? labStatus
+        : estimateStatus(prior, loweredBy, raisedBy),
+      dataSource: isLabResult ? 'labTest' : 'estimate',
       prior,
       loweredBy,
       raisedBy,
+      isFixedByCrop:
+        nutrient === 'N' && NITROGEN_FIXING_CROP_IDS.some(id => id === cropId),
     };
   });
 };

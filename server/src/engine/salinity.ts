@@ -7,6 +7,7 @@ import {
   MAX_SCORE,
   type RiskLevel,
 } from '@bhunadi/common/src/riskLevel';
+import {roundToDecimals} from '@bhunadi/common/src/rounding';
 import type {Conditions} from '@bhunadi/server/src/engine/conditions';
 import {getCropValue} from '@bhunadi/server/src/engine/cropTable';
 import {estimateEce} from '@bhunadi/server/src/engine/ece';
@@ -25,6 +26,7 @@ export type SalinityAssessment = {
   level: RiskLevel;
   /** Null when the soil is too dry for the conversion. */
   eceDsM: number | null;
+  thresholdDsM: number;
   /** Null when the level is low or eceDsM is null. */
   step: SalinityStep | null;
   isSodicitySuspected: boolean;
@@ -68,7 +70,7 @@ export const assessSalinity = (
   alternatives: Conditions[],
   irrigationAction: IrrigationAction | null,
 ): SalinityAssessment => {
-  const {eceDsM} = conditions;
+  const {eceDsM, cropId} = conditions;
   const naClIndex = capUnconfirmedScore(
     scoreSalinity(conditions),
     alternatives,
@@ -78,7 +80,8 @@ export const assessSalinity = (
   return {
     naClIndex,
     level,
-    eceDsM,
+    eceDsM: eceDsM === null ? null : roundToDecimals(eceDsM, 2),
+    thresholdDsM: getCropValue(SALT_TOLERANCES, cropId).thresholdDsM,
     step:
       level === 'low' || eceDsM === null ? null : selectStep(irrigationAction),
     isSodicitySuspected: hasSodicPh(conditions),

@@ -1,4 +1,5 @@
 import {isPaddy} from '@bhunadi/common/src/cropWater';
+import {WATERLOGGED_EXCESS_FRACTION} from '@bhunadi/common/src/waterStatus';
 import type {Conditions} from '@bhunadi/server/src/engine/conditions';
 import {
   COARSE_SOIL_TYPES,
@@ -9,8 +10,11 @@ import {
 
 type SoilFactorFlags = Record<SoilFactor, boolean>;
 
-export const isFloodedPaddy = ({cropId, waterStatus}: Conditions): boolean =>
-  isPaddy(cropId) && waterStatus === 'adequate';
+export const isFloodedPaddy = ({
+  cropId,
+  excessWaterFraction,
+}: Conditions): boolean =>
+  isPaddy(cropId) && excessWaterFraction >= WATERLOGGED_EXCESS_FRACTION;
 
 export const hasSodicPh = ({ph}: Conditions): boolean =>
   ph !== null && ph >= FACTOR_LIMITS.sodicMinPh;

@@ -5,7 +5,6 @@ import type {
   Weather,
 } from '@bhunadi/common/src/api/analysisResult';
 import {resolveCropId} from '@bhunadi/common/src/cropNames';
-import {roundToDecimals} from '@bhunadi/common/src/rounding';
 import {assessReading} from '@bhunadi/server/src/engine/assessReading';
 import type {EngineInput} from '@bhunadi/server/src/engine/conditions';
 import {MODEL_VERSION} from '@bhunadi/server/src/engine/modelVersion';
@@ -85,7 +84,6 @@ export const createAnalysisResult = (input: AnalysisInput): AnalysisResult => {
     naClIndex: salinity.naClIndex,
     naClLevel: salinity.level,
     naClAdvice: render(describeSalinity(assessment)),
-    eceDsM:
-      salinity.eceDsM === null ? null : roundToDecimals(salinity.eceDsM, 2),
+    eceDsM: salinity.eceDsM,
   };
 };

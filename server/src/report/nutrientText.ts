@@ -15,8 +15,8 @@ const ESTIMATE_MAX_REASON_COUNT = 2;
 const LAB_RESULT_MAX_REASON_COUNT = 1;
 
 const LOWERING_KEYS: Record<SoilFactor, SentenceKey> = {
-  waterlogged: 'nutrient.lowered.saturated',
-  flooded: 'nutrient.lowered.saturated',
+  waterlogged: 'nutrient.lowered.waterlogged',
+  flooded: 'nutrient.lowered.flooded',
   leaching: 'nutrient.lowered.leaching',
   coarseLeaching: 'nutrient.lowered.leaching',
   acid: 'nutrient.lowered.acid',
@@ -83,9 +83,16 @@ const describeEstimate = (row: NutrientAssessment): SentenceKey[] => {
   return [
     ...listSurplusReasons(row).slice(0, ESTIMATE_MAX_REASON_COUNT),
     ...includeIf(row.status === 'excess', 'nutrient.estimate.excess'),
-    'action.testSoil',
+    'nutrient.estimate.high',
   ];
 };
 
-export const describeNutrient = (row: NutrientAssessment): SentenceKey[] =>
-  row.dataSource === 'labTest' ? describeLabResult(row) : describeEstimate(row);
+export const describeNutrient = (row: NutrientAssessment): SentenceKey[] => [
+  ...(row.dataSource === 'labTest'
+    ? describeLabResult(row)
+    : describeEstimate(row)),
+  ...includeIf(
+    row.isFixedByCrop && isShortage(row.status),
+    'nutrient.fixedByCrop',
+  ),
+];

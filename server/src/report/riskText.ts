@@ -46,6 +46,8 @@ export const describeRisk = (
     {key: `risk.raised.${risk.syndrome}`, values},
     ...describeAggravator(risk),
     ...soilCaveat,
+    ...includeIf(conditions.cropId === null, 'caveat.assumedCrop'),
+    'caveat.conditionsOnly',
     `risk.check.${risk.fieldCheck}`,
     describeStep(risk, assessment),
   ];

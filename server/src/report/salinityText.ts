@@ -1,7 +1,9 @@
+import {roundToDecimals} from '@bhunadi/common/src/rounding';
 import type {Assessment} from '@bhunadi/server/src/engine/assessReading';
 import type {SalinityAssessment} from '@bhunadi/server/src/engine/salinity';
 import {
   includeIf,
+  type Sentence,
   type SentenceKey,
 } from '@bhunadi/server/src/report/sentences';
 
@@ -16,6 +18,20 @@ export const describeSalinityCheck = ({
 }: SalinityAssessment): SentenceKey =>
   eceDsM === null ? 'salt.measureAgain' : 'salt.confirmInLab';
 
+const describeAmount = ({
+  level,
+  eceDsM,
+  thresholdDsM,
+}: SalinityAssessment): Sentence[] =>
+  level === 'low' || eceDsM === null
+    ? []
+    : [
+        {
+          key: 'salt.amount',
+          values: {eceDsM: roundToDecimals(eceDsM, 1), thresholdDsM},
+        },
+      ];
+
 const describeStep = ({step}: SalinityAssessment): SentenceKey[] =>
   step ? [`salt.step.${step}`] : [];
 
@@ -23,12 +39,13 @@ export const describeSalinity = ({
   salinity,
   isSoilTypeAssumed,
   isRecentWateringSuspected,
-}: Assessment): SentenceKey[] => [
+}: Assessment): Sentence[] => [
   ...includeIf(
     isRecentWateringSuspected && salinity.step === 'drainFirst',
     'action.measureAgainIfWatered',
   ),
   describeSalinityLevel(salinity),
+  ...describeAmount(salinity),
   ...includeIf(
     isSoilTypeAssumed && salinity.eceDsM !== null,
     'caveat.assumedSoil',

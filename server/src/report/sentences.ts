@@ -11,14 +11,20 @@ export type Sentence =
 
 type Renderer = (sentences: Sentence[]) => string;
 
-/** A result has about 50 constant sentences, and translating them is most of its cost, so they are cached. */
+const PLACEHOLDER_PATTERN = /{{(\w+)}}/g;
+
+/** Calls t once per key, because a call per sentence costs several times as much as the engine. */
 const createRenderer = (language: Language): Renderer => {
   const t = getTranslator(language, 'report');
-  const textsByKey: Partial<Record<SentenceKey, string>> = {};
+  const templatesByKey: Partial<Record<SentenceKey, string>> = {};
+  const getTemplate = (key: SentenceKey): string =>
+    (templatesByKey[key] ??= t(key, {skipInterpolation: true}));
   const renderSentence = (sentence: Sentence): string =>
     typeof sentence === 'string'
-      ? (textsByKey[sentence] ??= t(sentence))
-      : t(sentence.key, {replace: sentence.values});
+      ? getTemplate(sentence)
+      : getTemplate(sentence.key).replace(PLACEHOLDER_PATTERN, (_, name) =>
+          String(sentence.values[name]),
+        );
   return sentences => sentences.map(renderSentence).join(' ');
 };
 

@@ -1,3 +1,4 @@
+import type {CropId} from '@bhunadi/common/src/crops';
 import type {Nutrient} from '@bhunadi/common/src/diagnosis';
 import type {SoilTestParameter} from '@bhunadi/common/src/soilTest';
 import type {SoilType} from '@bhunadi/common/src/soilTypes';
@@ -23,6 +24,15 @@ export const LAB_RATINGS: Partial<Record<Nutrient, LabRating>> = {
   Cu: {parameter: 'copperMgKg', min: 0.2, max: 1, statusBelowMin: 'deficient'},
   B: {parameter: 'boronMgKg', min: 0.5, max: 1.1, statusBelowMin: 'deficient'},
 };
+
+export const NITROGEN_FIXING_CROP_IDS: CropId[] = [
+  'chickpea',
+  'pigeonPea',
+  'greenGram',
+  'blackGram',
+  'soybean',
+  'groundnut',
+];
 
 export type RaisingFactor = 'waterlogged' | 'flooded' | 'acid' | 'alkaline';
 export type SoilFactor =
