@@ -15,3 +15,10 @@ export const normalizeSearchText = (text: string): string =>
     .replace(SEPARATORS, '')
     .replace(NUKTA, '')
     .replaceAll(DEVANAGARI_CANDRABINDU, DEVANAGARI_ANUSVARA);
+
+export const matchesSearch = (names: string[], search: string): boolean => {
+  const normalizedSearch = normalizeSearchText(search);
+  return names.some(name =>
+    normalizeSearchText(name).includes(normalizedSearch),
+  );
+};

@@ -1,0 +1,59 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {
+  QueryPlaceholder,
+  type QueryState,
+} from '@bhunadi/mobile/src/components/QueryPlaceholder';
+import {spacing} from '@bhunadi/mobile/src/theme';
+
+type PagedQuery<Item> = QueryState & {
+  data?: {pages: {items: Item[]}[]};
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+};
+
+type Props<Item> = {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item) => ReactElement;
+  emptyState?: ReactNode;
+  header?: ReactNode;
+};
+
+export const PagedList = <Item extends {id: string}>({
+  query,
+  renderItem,
+  emptyState,
+  header,
+}: Props<Item>): ReactNode => {
+  const items = useMemo(
+    () => query.data?.pages.flatMap(page => page.items) ?? [],
+    [query.data],
+  );
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({item}) => (
+        <View style={styles.item}>{renderItem(item)}</View>
+      )}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={
+        <QueryPlaceholder query={query} emptyState={emptyState} />
+      }
+      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      // With the default, a new first item is inserted above the viewport.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {padding: spacing.md},
+  header: {gap: spacing.sm, paddingBottom: spacing.sm},
+  item: {paddingBottom: spacing.sm},
+});

@@ -1,0 +1,35 @@
+import type {ReactNode} from 'react';
+import {Modal, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {TitleBar} from '@bhunadi/mobile/src/components/layout/TitleBar';
+import {colors} from '@bhunadi/mobile/src/theme';
+
+type Props = {title: string; children: ReactNode; onClose: () => void};
+
+export const FullScreenDialog = ({
+  title,
+  children,
+  onClose,
+}: Props): ReactNode => {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.dialog}>
+        <TitleBar title={title} onBack={onClose} />
+        {children}
+        <View style={{height: insets.bottom}} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  dialog: {flex: 1, backgroundColor: colors.surface},
+});

@@ -1,0 +1,3 @@
+import en from '@bhunadi/mobile/src/translations/en.json';
+
+export const TRANSLATIONS = {en};
