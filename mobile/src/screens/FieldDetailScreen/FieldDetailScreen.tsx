@@ -1,0 +1,90 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@bhunadi/mobile/src/components/Button';
+import {DeleteFieldDialog} from '@bhunadi/mobile/src/components/dialogs/DeleteFieldDialog';
+import {EmptyState} from '@bhunadi/mobile/src/components/EmptyState';
+import {PlaceholderScreen} from '@bhunadi/mobile/src/components/layout/PlaceholderScreen';
+import {Screen} from '@bhunadi/mobile/src/components/layout/Screen';
+import {TitleBarButton} from '@bhunadi/mobile/src/components/layout/TitleBarButton';
+import {PagedList} from '@bhunadi/mobile/src/components/PagedList';
+import {ReadingCard} from '@bhunadi/mobile/src/components/reading/ReadingCard';
+import {SectionHeading} from '@bhunadi/mobile/src/components/SectionHeading';
+import {useDialog} from '@bhunadi/mobile/src/hooks/useDialog';
+import {useGetFieldQuery} from '@bhunadi/mobile/src/model/field/fieldApi';
+import {useListReadingsInfiniteQuery} from '@bhunadi/mobile/src/model/reading/readingApi';
+import type {ScreenProps} from '@bhunadi/mobile/src/navigation/routes';
+import {FieldMenu} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/FieldMenu';
+import {FieldPropertiesCard} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/FieldPropertiesCard';
+import {TrendCard} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/TrendCard';
+
+export const FieldDetailScreen = ({
+  route,
+  navigation,
+}: ScreenProps<'FieldDetail'>): ReactNode => {
+  const {fieldId} = route.params;
+  const {t} = useTranslation();
+  const deleteDialog = useDialog();
+  const fieldQuery = useGetFieldQuery(fieldId);
+  const readingsQuery = useListReadingsInfiniteQuery({fieldId});
+  const field = fieldQuery.data;
+
+  if (!field) {
+    return (
+      <PlaceholderScreen title={t('fieldDetail.title')} query={fieldQuery} />
+    );
+  }
+  return (
+    <Screen
+      hasList
+      title={t('fieldDetail.title')}
+      titleActions={
+        <>
+          <TitleBarButton
+            icon="pencil-outline"
+            label={t('fieldForm.editTitle')}
+            onPress={() => navigation.navigate('FieldForm', {fieldId})}
+          />
+          <TitleBarButton
+            icon="delete-outline"
+            label={t('fieldDetail.delete')}
+            onPress={deleteDialog.open}
+          />
+        </>
+      }
+      footer={
+        <Button
+          icon="pulse"
+          label={t('fieldDetail.takeReading')}
+          onPress={() => navigation.navigate('DeviceConnect', {fieldId})}
+        />
+      }>
+      <PagedList
+        query={readingsQuery}
+        header={
+          <>
+            <FieldPropertiesCard field={field} />
+            <TrendCard field={field} />
+            <FieldMenu field={field} />
+            <SectionHeading>{t('fieldDetail.readings')}</SectionHeading>
+          </>
+        }
+        renderItem={reading => <ReadingCard reading={reading} />}
+        emptyState={
+          <EmptyState
+            icon="pulse"
+            title={t('fields.noReadings')}
+            message={t('fieldDetail.noReadingsHint')}
+          />
+        }
+      />
+      {deleteDialog.isOpen && (
+        <DeleteFieldDialog
+          field={field}
+          onClose={deleteDialog.close}
+          onDeleted={navigation.goBack}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,20 @@
+import {useFormikContext} from 'formik';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {DiscardGuard} from '@bhunadi/mobile/src/components/dialogs/DiscardGuard';
+import {selectHasSamples} from '@bhunadi/mobile/src/model/sensor/sampleSelectors';
+import {useAppSelector} from '@bhunadi/mobile/src/store/hooks';
+
+export const CaptureDiscardGuard = (): ReactNode => {
+  const {t} = useTranslation();
+  const {dirty: hasNote, isSubmitting} = useFormikContext();
+  const hasSamples = useAppSelector(selectHasSamples);
+
+  return (
+    <DiscardGuard
+      hasUnsavedData={(hasSamples || hasNote) && !isSubmitting}
+      message={t('discard.captureMessage')}
+    />
+  );
+};

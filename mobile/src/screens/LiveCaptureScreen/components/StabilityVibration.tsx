@@ -1,0 +1,19 @@
+import {useEffect} from 'react';
+
+import {useServices} from '@bhunadi/mobile/src/hooks/useServices';
+import {selectIsStableInSoil} from '@bhunadi/mobile/src/model/sensor/sampleSelectors';
+import {useAppSelector} from '@bhunadi/mobile/src/store/hooks';
+
+/** A component rather than a hook, so a stability change does not re-render the screen. */
+export const StabilityVibration = (): null => {
+  const {systemControls} = useServices();
+  const isStableInSoil = useAppSelector(selectIsStableInSoil);
+
+  useEffect(() => {
+    if (isStableInSoil) {
+      systemControls.vibrateOnce();
+    }
+  }, [isStableInSoil, systemControls]);
+
+  return null;
+};
