@@ -68,5 +68,6 @@ export const createPaperTheme = (fontFamily: string): MD3Theme => ({
     outline: colors.outline,
     outlineVariant: colors.border,
     error: tones.danger.foreground,
+    elevation: {...MD3LightTheme.colors.elevation, level3: colors.surface},
   },
 });

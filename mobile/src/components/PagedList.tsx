@@ -19,6 +19,7 @@ type Props<Item> = {
   renderItem: (item: Item) => ReactElement;
   emptyState?: ReactNode;
   header?: ReactNode;
+  isHeaderOnly?: boolean;
 };
 
 export const PagedList = <Item extends {id: string}>({
@@ -26,6 +27,7 @@ export const PagedList = <Item extends {id: string}>({
   renderItem,
   emptyState,
   header,
+  isHeaderOnly = false,
 }: Props<Item>): ReactNode => {
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items) ?? [],
@@ -34,14 +36,16 @@ export const PagedList = <Item extends {id: string}>({
 
   return (
     <FlashList
-      data={items}
+      data={isHeaderOnly ? [] : items}
       keyExtractor={item => item.id}
       renderItem={({item}) => (
         <View style={styles.item}>{renderItem(item)}</View>
       )}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={
-        <QueryPlaceholder query={query} emptyState={emptyState} />
+        isHeaderOnly ? null : (
+          <QueryPlaceholder query={query} emptyState={emptyState} />
+        )
       }
       onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
       // With the default, a new first item is inserted above the viewport.

@@ -12,12 +12,15 @@ import {NotoSansTamil_400Regular} from '@expo-google-fonts/noto-sans-tamil/400Re
 import {NotoSansTamil_700Bold} from '@expo-google-fonts/noto-sans-tamil/700Bold';
 import {NotoSansTelugu_400Regular} from '@expo-google-fonts/noto-sans-telugu/400Regular';
 import {NotoSansTelugu_700Bold} from '@expo-google-fonts/noto-sans-telugu/700Bold';
+import {OpenSans_400Regular} from '@expo-google-fonts/open-sans/400Regular';
+import {OpenSans_700Bold} from '@expo-google-fonts/open-sans/700Bold';
 
 import type {Language} from '@bhunadi/common/src/languages';
 
 export type FontWeight = 'regular' | 'bold';
 
 const FONT_ASSETS = {
+  Latin: {regular: OpenSans_400Regular, bold: OpenSans_700Bold},
   Bengali: {regular: NotoSansBengali_400Regular, bold: NotoSansBengali_700Bold},
   Devanagari: {
     regular: NotoSansDevanagari_400Regular,
@@ -36,9 +39,8 @@ const FONT_ASSETS = {
   Telugu: {regular: NotoSansTelugu_400Regular, bold: NotoSansTelugu_700Bold},
 };
 
-/** Every font also has the Latin glyphs, so English needs no file of its own. */
 const FONT_SCRIPTS: Record<Language, keyof typeof FONT_ASSETS> = {
-  en: 'Devanagari',
+  en: 'Latin',
   hi: 'Devanagari',
   mr: 'Devanagari',
   gu: 'Gujarati',
@@ -50,7 +52,7 @@ const FONT_SCRIPTS: Record<Language, keyof typeof FONT_ASSETS> = {
 };
 
 export const getFontFamily = (language: Language, weight: FontWeight): string =>
-  `NotoSans${FONT_SCRIPTS[language]}-${weight}`;
+  `${FONT_SCRIPTS[language]}-${weight}`;
 
 export const getFontSources = (language: Language): Record<string, number> => {
   const {regular, bold} = FONT_ASSETS[FONT_SCRIPTS[language]];

@@ -13,7 +13,6 @@ type Props = Pick<
   | 'keyboardType'
   | 'multiline'
   | 'onChangeText'
-  | 'onSubmitEditing'
 > & {
   name: string;
   label: string;

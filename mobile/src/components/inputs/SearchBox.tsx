@@ -9,7 +9,6 @@ type Props = {
   placeholder: string;
   value: string;
   onChangeText: (text: string) => void;
-  onSubmitEditing?: () => void;
 };
 
 export const SearchBox = (props: Props): ReactNode => {

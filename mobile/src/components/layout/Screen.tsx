@@ -78,7 +78,9 @@ export const Screen = ({
         )}
       </View>
       {notice}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={[styles.footer, isTab && styles.tabFooter]}>{footer}</View>
+      )}
       {!isTab && <View style={{height: insets.bottom}} />}
     </KeyboardAvoidingView>
   );
@@ -88,6 +90,7 @@ const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: colors.surface},
   body: {flex: 1, backgroundColor: colors.background},
   scrollContent: {padding: spacing.md, gap: spacing.md},
+  tabFooter: {backgroundColor: colors.background},
   footer: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

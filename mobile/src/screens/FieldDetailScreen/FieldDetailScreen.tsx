@@ -3,20 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@bhunadi/mobile/src/components/Button';
 import {DeleteFieldDialog} from '@bhunadi/mobile/src/components/dialogs/DeleteFieldDialog';
-import {EmptyState} from '@bhunadi/mobile/src/components/EmptyState';
 import {PlaceholderScreen} from '@bhunadi/mobile/src/components/layout/PlaceholderScreen';
 import {Screen} from '@bhunadi/mobile/src/components/layout/Screen';
 import {TitleBarButton} from '@bhunadi/mobile/src/components/layout/TitleBarButton';
-import {PagedList} from '@bhunadi/mobile/src/components/PagedList';
-import {ReadingCard} from '@bhunadi/mobile/src/components/reading/ReadingCard';
-import {SectionHeading} from '@bhunadi/mobile/src/components/SectionHeading';
 import {useDialog} from '@bhunadi/mobile/src/hooks/useDialog';
 import {useGetFieldQuery} from '@bhunadi/mobile/src/model/field/fieldApi';
-import {useListReadingsInfiniteQuery} from '@bhunadi/mobile/src/model/reading/readingApi';
 import type {ScreenProps} from '@bhunadi/mobile/src/navigation/routes';
-import {FieldMenu} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/FieldMenu';
-import {FieldPropertiesCard} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/FieldPropertiesCard';
-import {TrendCard} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/TrendCard';
+import {FieldSections} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/FieldSections';
 
 export const FieldDetailScreen = ({
   route,
@@ -26,7 +19,6 @@ export const FieldDetailScreen = ({
   const {t} = useTranslation();
   const deleteDialog = useDialog();
   const fieldQuery = useGetFieldQuery(fieldId);
-  const readingsQuery = useListReadingsInfiniteQuery({fieldId});
   const field = fieldQuery.data;
 
   if (!field) {
@@ -59,25 +51,7 @@ export const FieldDetailScreen = ({
           onPress={() => navigation.navigate('DeviceConnect', {fieldId})}
         />
       }>
-      <PagedList
-        query={readingsQuery}
-        header={
-          <>
-            <FieldPropertiesCard field={field} />
-            <TrendCard field={field} />
-            <FieldMenu field={field} />
-            <SectionHeading>{t('fieldDetail.readings')}</SectionHeading>
-          </>
-        }
-        renderItem={reading => <ReadingCard reading={reading} />}
-        emptyState={
-          <EmptyState
-            icon="pulse"
-            title={t('fields.noReadings')}
-            message={t('fieldDetail.noReadingsHint')}
-          />
-        }
-      />
+      <FieldSections field={field} />
       {deleteDialog.isOpen && (
         <DeleteFieldDialog
           field={field}

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {useServices} from '@bhunadi/mobile/src/hooks/useServices';
 import {selectIsStableInSoil} from '@bhunadi/mobile/src/model/sensor/sampleSelectors';
@@ -8,9 +8,11 @@ import {useAppSelector} from '@bhunadi/mobile/src/store/hooks';
 export const StabilityVibration = (): null => {
   const {systemControls} = useServices();
   const isStableInSoil = useAppSelector(selectIsStableInSoil);
+  const hasVibrated = useRef(false);
 
   useEffect(() => {
-    if (isStableInSoil) {
+    if (isStableInSoil && !hasVibrated.current) {
+      hasVibrated.current = true;
       systemControls.vibrateOnce();
     }
   }, [isStableInSoil, systemControls]);

@@ -9,28 +9,20 @@ import {formatDate} from '@bhunadi/mobile/src/translations/formatDate';
 
 type Props = {field: Field};
 
-export const FieldMenu = ({field}: Props): ReactNode => {
+export const SoilTestRow = ({field: {id, soilTest}}: Props): ReactNode => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const description = soilTest
+    ? t('soilTest.testedOn', {date: formatDate(soilTest.testDate, t)})
+    : t('soilTest.invitation');
 
   return (
     <MenuCard>
       <MenuRow
         icon="flask-outline"
         label={t('soilTest.title')}
-        description={
-          field.soilTest
-            ? t('soilTest.testedOn', {
-                date: formatDate(field.soilTest.testDate, t),
-              })
-            : t('soilTest.invitation')
-        }
-        onPress={() => navigation.navigate('SoilTest', {fieldId: field.id})}
-      />
-      <MenuRow
-        icon="compare-horizontal"
-        label={t('compare.title')}
-        onPress={() => navigation.navigate('Compare', {fieldId: field.id})}
+        description={description}
+        onPress={() => navigation.navigate('SoilTest', {fieldId: id})}
       />
     </MenuCard>
   );
