@@ -7,11 +7,17 @@ import type {
 } from '@bhunadi/mobile/src/model/reading/Reading';
 import type {SqlParameters} from '@bhunadi/mobile/src/persistence/Connection';
 
-/** Builds the WHERE condition for the readings that match `filter` and are older than `cursor`. */
-export const buildReadingCondition = (
+type ReadingSelection = {
+  table: string;
+  condition: string;
+  parameters: SqlParameters;
+};
+
+/** Builds the FROM and WHERE terms for the readings that match `filter` and are older than `cursor`. */
+export const buildReadingSelection = (
   {fieldId, startDate, endDate}: ReadingFilter,
   cursor: ReadingCursor | null,
-): {condition: string; parameters: SqlParameters} => {
+): ReadingSelection => {
   const terms = ['readings.owner_id = :ownerId'];
   const parameters: SqlParameters = {...cursor};
 
@@ -31,5 +37,11 @@ export const buildReadingCondition = (
     terms.push('captured_at <= :endTime');
     parameters.endTime = endOfDay(parseISO(endDate)).toISOString();
   }
-  return {condition: terms.join(' AND '), parameters};
+  // Left to choose, SQLite scans a date range across all fields even when fieldId is set.
+  const indexName = fieldId ? 'readings_by_field' : 'readings_by_time';
+  return {
+    table: `readings INDEXED BY ${indexName}`,
+    condition: terms.join(' AND '),
+    parameters,
+  };
 };

@@ -9,7 +9,7 @@ import type {
 } from '@bhunadi/mobile/src/model/reading/Reading';
 import type {AccountDatabase} from '@bhunadi/mobile/src/persistence/AccountDatabase';
 import {createPage, type Page} from '@bhunadi/mobile/src/persistence/Page';
-import {buildReadingCondition} from '@bhunadi/mobile/src/persistence/readingFilterSql';
+import {buildReadingSelection} from '@bhunadi/mobile/src/persistence/readingFilterSql';
 
 /** The status is derived from the analysis request and the diagnosis, so it cannot contradict them. */
 const SUMMARY_COLUMNS = `
@@ -43,12 +43,12 @@ export const listReadings = async (
   cursor: ReadingCursor | null,
   pageSize: number,
 ): Promise<Page<ReadingListItem, ReadingCursor>> => {
-  const {condition, parameters} = buildReadingCondition(filter, cursor);
+  const {table, condition, parameters} = buildReadingSelection(filter, cursor);
   const rows = await database.queryRows<
     ReadingSummary & Pick<Field, 'name' | 'crop' | 'soilType'>
   >(
     `SELECT ${SUMMARY_COLUMNS}, name, crop, soil_type AS soilType
-     FROM readings
+     FROM ${table}
      JOIN fields ON fields.owner_id = :ownerId AND fields.id = field_id ${REQUEST_JOIN}
      WHERE ${condition}
      ORDER BY captured_at DESC, readings.id DESC LIMIT :pageSize + 1`,
@@ -65,9 +65,9 @@ export const countMatchingReadings = async (
   database: AccountDatabase,
   filter: ReadingFilter,
 ): Promise<number> => {
-  const {condition, parameters} = buildReadingCondition(filter, null);
+  const {table, condition, parameters} = buildReadingSelection(filter, null);
   const [{rowCount}] = await database.queryRows<{rowCount: number}>(
-    `SELECT count(*) AS rowCount FROM readings WHERE ${condition}`,
+    `SELECT count(*) AS rowCount FROM ${table} WHERE ${condition}`,
     parameters,
   );
   return rowCount;
