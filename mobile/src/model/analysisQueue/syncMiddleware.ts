@@ -24,6 +24,7 @@ import {recordsApi} from '@bhunadi/mobile/src/model/recordsApi';
 import {resumeRestore} from '@bhunadi/mobile/src/model/restore/restoreActions';
 import {createRestoreWorker} from '@bhunadi/mobile/src/model/restore/restoreWorker';
 import type {Services} from '@bhunadi/mobile/src/services/Services';
+import {waitForDuration} from '@bhunadi/mobile/src/services/timers';
 import type {
   AppDispatch,
   RootState,
@@ -40,18 +41,12 @@ const isQueueChange = isAnyOf(
 const createRefreshWorker = (
   dispatch: AppDispatch,
   signal: AbortSignal,
-): Worker => {
-  let nextRefreshAtMs = 0;
-  return createWorker(signal, async () => {
-    const remainingMs = Math.ceil(nextRefreshAtMs - performance.now());
-    if (remainingMs > 0) {
-      return remainingMs;
-    }
-    nextRefreshAtMs = performance.now() + MIN_REFRESH_INTERVAL_MS;
+): Worker =>
+  createWorker(signal, async () => {
     dispatch(recordsApi.util.invalidateTags(['Records']));
+    await waitForDuration(MIN_REFRESH_INTERVAL_MS);
     return Infinity;
   });
-};
 
 /** Owns the workers and the network subscription from `startSync` until `stopSync` or sign-out. */
 export const createSyncMiddleware = ({
