@@ -1,6 +1,5 @@
 import compression from 'compression';
 import express, {json, type Express} from 'express';
-import helmet from 'helmet';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
 
@@ -17,6 +16,7 @@ import {
 } from '@bhunadi/server/src/http/errorHandler';
 import type {RateLimits} from '@bhunadi/server/src/http/rateLimiter';
 import {createRequestLogger} from '@bhunadi/server/src/http/requestLogger';
+import {setSecurityHeaders} from '@bhunadi/server/src/http/securityHeaders';
 import type {Mailer} from '@bhunadi/server/src/mailer';
 import type {WeatherClient} from '@bhunadi/server/src/weather/weatherClient';
 import {createWeatherService} from '@bhunadi/server/src/weather/weatherService';
@@ -40,13 +40,10 @@ export const createApp = (dependencies: AppDependencies): Express => {
   const app = express();
   app.set('trust proxy', trustProxy);
   app.disable('etag');
+  app.disable('x-powered-by');
 
   app.use(createRequestLogger(logger));
-  app.use(helmet());
-  app.use((_request, response, next) => {
-    response.set('Cache-Control', 'no-store');
-    next();
-  });
+  app.use(setSecurityHeaders);
   app.use(compression());
   app.use(json({limit: BODY_LIMIT_BYTES, strict: false}));
 

@@ -1,4 +1,4 @@
-import {pino, type DestinationStream, type Logger} from 'pino';
+import {destination, pino, type DestinationStream, type Logger} from 'pino';
 
 type LoggedError = Error & {code?: string; responseCode?: number};
 
@@ -11,5 +11,9 @@ const serializeError = (error: LoggedError): object => ({
   cause: error.cause ? serializeError(error.cause as LoggedError) : undefined,
 });
 
-export const createLogger = (destination?: DestinationStream): Logger =>
-  pino({serializers: {error: serializeError}}, destination);
+/** Batches lines, which saves a system call per request. pino flushes the rest at exit. */
+const createBufferedStdout = (): DestinationStream =>
+  destination({sync: false, minLength: 4096, periodicFlush: 200});
+
+export const createLogger = (stream = createBufferedStdout()): Logger =>
+  pino({serializers: {error: serializeError}}, stream);

@@ -47,8 +47,9 @@ test.each(['/health', '/account/deletion', '/unknown'])(
   async path => {
     expect((await server.http.get(path)).headers).toMatchObject({
       'strict-transport-security': 'max-age=31536000; includeSubDomains',
-      'content-security-policy': expect.stringContaining("default-src 'self'"),
+      'content-security-policy': expect.stringContaining("default-src 'none'"),
       'x-content-type-options': 'nosniff',
+      'x-frame-options': 'DENY',
       'cache-control': 'no-store',
     });
   },
