@@ -1,9 +1,17 @@
+import bn from '@bhunadi/common/src/cropNames/bn.json';
 import en from '@bhunadi/common/src/cropNames/en.json';
+import gu from '@bhunadi/common/src/cropNames/gu.json';
+import hi from '@bhunadi/common/src/cropNames/hi.json';
+import kn from '@bhunadi/common/src/cropNames/kn.json';
+import mr from '@bhunadi/common/src/cropNames/mr.json';
+import pa from '@bhunadi/common/src/cropNames/pa.json';
+import ta from '@bhunadi/common/src/cropNames/ta.json';
+import te from '@bhunadi/common/src/cropNames/te.json';
 import {CROP_IDS, type CropId} from '@bhunadi/common/src/crops';
 import {normalizeSearchText} from '@bhunadi/common/src/searchText';
 
 /** The first name of each crop is displayed; the others are accepted as input. */
-export const CROP_NAMES = {en};
+export const CROP_NAMES = {en, hi, mr, gu, ta, te, kn, bn, pa};
 
 export const listCropNames = (cropId: CropId): string[] =>
   Object.values(CROP_NAMES).flatMap(names => names[cropId]);

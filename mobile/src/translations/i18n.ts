@@ -6,6 +6,7 @@ import {initReactI18next} from 'react-i18next';
 
 import {CROP_NAMES} from '@bhunadi/common/src/cropNames';
 import type {CropId} from '@bhunadi/common/src/crops';
+import {LANGUAGES} from '@bhunadi/common/src/languages';
 import {TRANSLATIONS} from '@bhunadi/mobile/src/translations/resources';
 
 declare module 'i18next' {
@@ -21,7 +22,7 @@ export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
   resources: Object.fromEntries(
-    (['en'] as const).map(language => [
+    LANGUAGES.map(language => [
       language,
       {translation: TRANSLATIONS[language], cropNames: CROP_NAMES[language]},
     ]),
