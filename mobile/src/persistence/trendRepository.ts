@@ -1,6 +1,7 @@
 import type {TrendPoint} from '@bhunadi/mobile/src/model/reading/Reading';
 import type {AccountDatabase} from '@bhunadi/mobile/src/persistence/AccountDatabase';
 
+type TimeRange = {startTime: string; endTime: string};
 type TrendRow = Omit<TrendPoint, 'riskScores'> & {riskScores: string | null};
 
 /** About one point per 6 dp of a chart on the narrowest phone. */
@@ -16,36 +17,31 @@ const POINT_COLUMNS = `
 const ALL_POINTS_SQL = `
   SELECT ${POINT_COLUMNS} FROM ${FIELD_READINGS} ORDER BY captured_at, id`;
 
+const INTERVAL_READINGS = `${FIELD_READINGS} AND captured_at BETWEEN value ->> 0 AND value ->> 1`;
+
 /** Each point costs at most two index seeks, whatever the number of readings. */
 const SAMPLED_POINTS_SQL = `
-  WITH intervals AS (
-    SELECT value ->> 0 AS start_time, value ->> 1 AS end_time FROM json_each(:intervals))
   SELECT ${POINT_COLUMNS} FROM readings WHERE rowid IN (
-    SELECT (SELECT rowid FROM ${FIELD_READINGS} ORDER BY captured_at, id LIMIT 1)
-    UNION ALL
-    SELECT (SELECT rowid FROM ${FIELD_READINGS} ORDER BY captured_at DESC, id DESC LIMIT 1)
-    UNION ALL
     SELECT coalesce(
-      (SELECT rowid FROM ${FIELD_READINGS} AND captured_at BETWEEN start_time AND end_time
-       AND highest_risk_score IS NOT NULL ORDER BY captured_at DESC, id DESC LIMIT 1),
-      (SELECT rowid FROM ${FIELD_READINGS} AND captured_at BETWEEN start_time AND end_time
-       ORDER BY captured_at DESC, id DESC LIMIT 1))
-    FROM intervals)
+      (SELECT rowid FROM ${INTERVAL_READINGS} AND highest_risk_score IS NOT NULL
+       ORDER BY captured_at DESC LIMIT 1),
+      (SELECT rowid FROM ${INTERVAL_READINGS} ORDER BY captured_at DESC LIMIT 1))
+    FROM json_each(:intervals))
   ORDER BY captured_at, id`;
 
-const splitTimeRange = (
-  startTime: string,
-  endTime: string,
-  intervalCount: number,
-): [string, string][] => {
+/** Returns equal [start, end] intervals, plus one of zero length for the reading at each end. */
+const listSampleIntervals = ({startTime, endTime}: TimeRange): string[][] => {
+  const intervalCount = MAX_POINT_COUNT - 2;
   const startMs = Date.parse(startTime);
   const intervalMs = (Date.parse(endTime) - startMs) / intervalCount;
   const boundaries = Array.from({length: intervalCount + 1}, (_, index) =>
     new Date(startMs + Math.round(index * intervalMs)).toISOString(),
   );
-  return boundaries
-    .slice(1)
-    .map((boundary, index) => [boundaries[index], boundary]);
+  return [
+    [startTime, startTime],
+    ...boundaries.slice(1).map((end, index) => [boundaries[index], end]),
+    [endTime, endTime],
+  ];
 };
 
 /**
@@ -57,10 +53,7 @@ export const listTrendPoints = async (
   fieldId: string,
 ): Promise<TrendPoint[]> => {
   // This query has a row only if the field has more than MAX_POINT_COUNT readings.
-  const [range] = await database.queryRows<{
-    startTime: string;
-    endTime: string;
-  }>(
+  const [range] = await database.queryRows<TimeRange>(
     `SELECT (SELECT min(captured_at) FROM ${FIELD_READINGS}) AS startTime,
             (SELECT max(captured_at) FROM ${FIELD_READINGS}) AS endTime
      FROM ${FIELD_READINGS} LIMIT 1 OFFSET ${MAX_POINT_COUNT}`,
@@ -69,9 +62,7 @@ export const listTrendPoints = async (
   const rows = range
     ? await database.queryRows<TrendRow>(SAMPLED_POINTS_SQL, {
         fieldId,
-        intervals: JSON.stringify(
-          splitTimeRange(range.startTime, range.endTime, MAX_POINT_COUNT - 2),
-        ),
+        intervals: JSON.stringify(listSampleIntervals(range)),
       })
     : await database.queryRows<TrendRow>(ALL_POINTS_SQL, {fieldId});
 
