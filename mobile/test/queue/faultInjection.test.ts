@@ -30,6 +30,7 @@ const EVENTS = {
   goOnline: phone => phone.setOffline(false),
   restart: phone => phone.restart(),
   expireToken: phone => phone.server.profilesByToken.clear(),
+  retryAll: phone => phone.runAction(retryAllAnalyses()),
   waitOneSecond: () => advanceTime(1_000),
   waitOneMinute: () => advanceTime(60_000),
 };
