@@ -65,6 +65,13 @@ const VERSION_1 = `
     ON readings (owner_id, field_id, captured_at, id, highest_risk_score)
     WHERE highest_risk_score IS NOT NULL;
   CREATE INDEX undiagnosed_readings ON readings (owner_id) WHERE diagnosis_id IS NULL;
+  -- A trend finds the minimum and maximum of each series through these.
+  CREATE INDEX readings_by_moisture ON readings (owner_id, field_id, moisture_pct);
+  CREATE INDEX readings_by_ec ON readings (owner_id, field_id, ec_ds_m);
+  CREATE INDEX readings_by_temperature ON readings (owner_id, field_id, temp_c);
+  CREATE INDEX readings_by_root_rot ON readings (owner_id, field_id, risk_scores_json ->> 'rootRot');
+  CREATE INDEX readings_by_wilt ON readings (owner_id, field_id, risk_scores_json ->> 'bacterialWilt');
+  CREATE INDEX readings_by_nematode ON readings (owner_id, field_id, risk_scores_json ->> 'nematode');
 
   CREATE TABLE diagnoses (
     owner_id TEXT NOT NULL,
