@@ -13,4 +13,5 @@ const downloadFile = async (
 export const browserShareSheet: ShareSheet = {
   shareText: text => downloadFile('summary.txt', text),
   shareCsv: downloadFile,
+  deleteSharedFiles: () => {},
 };

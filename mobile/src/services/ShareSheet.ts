@@ -6,14 +6,23 @@ export type ShareSheet = {
   shareText: (text: string) => Promise<void>;
   /** Does nothing while the sheet of an earlier call is open. */
   shareCsv: (fileName: string, content: string) => Promise<void>;
+  deleteSharedFiles: () => void;
 };
 
-// The receiving app can read the file after the sheet closes, so only the next export deletes it.
-const writeExportFile = (fileName: string, content: string): File => {
-  const directory = new Directory(Paths.cache, 'exports');
+const getExportDirectory = (): Directory =>
+  new Directory(Paths.cache, 'exports');
+
+const deleteSharedFiles = (): void => {
+  const directory = getExportDirectory();
   if (directory.exists) {
     directory.delete();
   }
+};
+
+// The receiving app can read the file after the sheet closes, so it stays until the next export.
+const writeExportFile = (fileName: string, content: string): File => {
+  deleteSharedFiles();
+  const directory = getExportDirectory();
   directory.create();
   const file = new File(directory, fileName);
   file.create();
@@ -25,6 +34,7 @@ export const createShareSheet = (): ShareSheet => {
   let isSharingFile = false;
 
   return {
+    deleteSharedFiles,
     shareText: async text => {
       await Share.share({message: text});
     },

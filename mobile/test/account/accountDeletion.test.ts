@@ -78,6 +78,23 @@ test('wipes a second phone at its next request', async () => {
   expect(await listAllRows()).toEqual([]);
 });
 
+test('wipes a second phone that is only opened', async () => {
+  phone.server.deletedAccountIds.add(TEST_PROFILE.id);
+
+  await phone.restart();
+  await advanceTime(3_000);
+
+  expect(await listAllRows()).toEqual([]);
+});
+
+test('deletes the last CSV export', async () => {
+  await phone.shareSheet.shareCsv('readings.csv', 'North plot');
+
+  await phone.dispatch(deleteAccount());
+
+  expect(phone.shareSheet.sharedFiles).toEqual([]);
+});
+
 test('wipes a second phone whose next request is its sign-out', async () => {
   phone.server.deletedAccountIds.add(TEST_PROFILE.id);
 

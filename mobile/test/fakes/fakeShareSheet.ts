@@ -4,6 +4,9 @@ export const createFakeShareSheet = () => {
   return {
     sharedTexts,
     sharedFiles,
+    deleteSharedFiles: () => {
+      sharedFiles.length = 0;
+    },
     shareText: async (text: string) => {
       sharedTexts.push(text);
     },

@@ -105,11 +105,11 @@ test.each([
 
   await resume();
 
-  expect(phone.requests).toHaveLength(2);
+  expect(phone.listRequests(RESTORE_ROUTE)).toHaveLength(2);
   expect(await phone.dispatch(countReadings({}))).toBe(ANALYSIS_COUNT);
 });
 
-test('makes no request at a start-up after the restore has finished', async () => {
+test('does not download again at a start-up after the restore has finished', async () => {
   await phone.signIn();
   phone.requests.length = 0;
 

@@ -64,7 +64,8 @@ export const endSession =
 /** Keeps the token if the records cannot be deleted, so that the next request repeats the wipe. */
 export const wipeAccount =
   (database: AccountDatabase): AppThunk<Promise<void>> =>
-  async dispatch => {
+  async (dispatch, _getState, {shareSheet}) => {
+    shareSheet.deleteSharedFiles();
     await deleteAccountRecords(database);
     await dispatch(endSession(database, 'accountDeleted'));
   };

@@ -1,8 +1,4 @@
 import {sendAuthorized} from '@bhunadi/mobile/src/model/account/session';
-import {
-  createWorker,
-  type Worker,
-} from '@bhunadi/mobile/src/model/analysisQueue/createWorker';
 import {scheduleRefresh} from '@bhunadi/mobile/src/model/analysisQueue/queueActions';
 import type {QueuedDeletion} from '@bhunadi/mobile/src/model/analysisQueue/QueueItem';
 import {
@@ -11,6 +7,10 @@ import {
 } from '@bhunadi/mobile/src/model/analysisQueue/retryPolicy';
 import {sendAnalysis} from '@bhunadi/mobile/src/model/analysisQueue/sendAnalysis';
 import type {AppThunk} from '@bhunadi/mobile/src/model/appThunk';
+import {
+  createWorker,
+  type Worker,
+} from '@bhunadi/mobile/src/model/createWorker';
 import type {AccountDatabase} from '@bhunadi/mobile/src/persistence/AccountDatabase';
 import {
   getNextAnalysisRequest,

@@ -6,11 +6,8 @@ import {
 
 import {markSignedOut} from '@bhunadi/mobile/src/model/account/accountSlice';
 import {getAccountDatabase} from '@bhunadi/mobile/src/model/account/getAccountDatabase';
+import {createProfileWorker} from '@bhunadi/mobile/src/model/account/profileWorker';
 import {setOffline} from '@bhunadi/mobile/src/model/analysisQueue/analysisQueueSlice';
-import {
-  createWorker,
-  type Worker,
-} from '@bhunadi/mobile/src/model/analysisQueue/createWorker';
 import {
   scheduleRefresh,
   startSync,
@@ -18,11 +15,16 @@ import {
   wakeQueue,
 } from '@bhunadi/mobile/src/model/analysisQueue/queueActions';
 import {createQueueWorker} from '@bhunadi/mobile/src/model/analysisQueue/queueWorker';
+import {
+  createWorker,
+  type Worker,
+} from '@bhunadi/mobile/src/model/createWorker';
 import {fieldApi} from '@bhunadi/mobile/src/model/field/fieldApi';
 import {readingApi} from '@bhunadi/mobile/src/model/reading/readingApi';
 import {recordsApi} from '@bhunadi/mobile/src/model/recordsApi';
 import {resumeRestore} from '@bhunadi/mobile/src/model/restore/restoreActions';
 import {createRestoreWorker} from '@bhunadi/mobile/src/model/restore/restoreWorker';
+import {mergeSettings} from '@bhunadi/mobile/src/model/settings/settingsSlice';
 import type {Services} from '@bhunadi/mobile/src/services/Services';
 import {waitForDuration} from '@bhunadi/mobile/src/services/timers';
 import type {
@@ -62,16 +64,19 @@ export const createSyncMiddleware = ({
     const database = dispatch(getAccountDatabase());
     const queue = createQueueWorker(dispatch, database, signal);
     const restore = createRestoreWorker(dispatch, database, signal);
+    const profile = createProfileWorker(dispatch, database, signal);
     const refresh = createRefreshWorker(dispatch, signal);
 
     const subscriptions = [
       startListening({matcher: isQueueChange, effect: queue.wake}),
       startListening({actionCreator: resumeRestore, effect: restore.wake}),
       startListening({actionCreator: scheduleRefresh, effect: refresh.wake}),
+      startListening({actionCreator: mergeSettings, effect: profile.wake}),
       networkMonitor.addListener(isOffline => {
         dispatch(setOffline(isOffline));
         queue.resume();
         restore.wake();
+        profile.wake();
       }),
     ];
     signal.addEventListener('abort', () =>

@@ -6,15 +6,15 @@ import {
 } from '@bhunadi/common/src/api/analysisPage';
 import {sendAuthorized} from '@bhunadi/mobile/src/model/account/session';
 import {
-  createWorker,
-  type Worker,
-} from '@bhunadi/mobile/src/model/analysisQueue/createWorker';
-import {
   scheduleRefresh,
   wakeQueue,
 } from '@bhunadi/mobile/src/model/analysisQueue/queueActions';
 import {getRetryDelayMs} from '@bhunadi/mobile/src/model/analysisQueue/retryPolicy';
 import type {AppThunk} from '@bhunadi/mobile/src/model/appThunk';
+import {
+  createWorker,
+  type Worker,
+} from '@bhunadi/mobile/src/model/createWorker';
 import {restoreAnalysis} from '@bhunadi/mobile/src/model/restore/restoreAnalysis';
 import {
   mergeRestoreState,
