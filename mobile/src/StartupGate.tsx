@@ -24,7 +24,7 @@ export const StartupGate = (): ReactNode => {
     [language],
   );
 
-  useAccountTasks();
+  useAccountTasks(isReady);
 
   useEffect(() => {
     Promise.all([dispatch(loadSettings()), dispatch(loadSession())]).then(

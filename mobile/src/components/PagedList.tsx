@@ -1,5 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {
@@ -20,6 +26,8 @@ type Props<Item> = {
   emptyState?: ReactNode;
   header?: ReactNode;
   isHeaderOnly?: boolean;
+  /** A change scrolls to the first match. */
+  search?: string;
 };
 
 export const PagedList = <Item extends {id: string}>({
@@ -28,15 +36,24 @@ export const PagedList = <Item extends {id: string}>({
   emptyState,
   header,
   isHeaderOnly = false,
+  search,
 }: Props<Item>): ReactNode => {
+  const list = useRef<FlashListRef<Item>>(null);
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items) ?? [],
     [query.data],
   );
+  // After an error, `query.data` can be the result of an earlier search or filter.
+  const showsItems = !isHeaderOnly && !query.error;
+
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [search]);
 
   return (
     <FlashList
-      data={isHeaderOnly ? [] : items}
+      ref={list}
+      data={showsItems ? items : []}
       keyExtractor={item => item.id}
       renderItem={({item}) => (
         <View style={styles.item}>{renderItem(item)}</View>
@@ -47,7 +64,9 @@ export const PagedList = <Item extends {id: string}>({
           <QueryPlaceholder query={query} emptyState={emptyState} />
         )
       }
-      onEndReached={query.hasNextPage ? query.fetchNextPage : undefined}
+      onEndReached={
+        showsItems && query.hasNextPage ? query.fetchNextPage : undefined
+      }
       // With the default, a new first item is inserted above the viewport.
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"

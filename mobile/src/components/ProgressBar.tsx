@@ -18,7 +18,7 @@ export const ProgressBar = ({tone, label, fraction}: Props): ReactNode => (
     <PaperProgressBar
       aria-label={label}
       indeterminate={fraction === undefined}
-      animatedValue={fraction}
+      progress={fraction}
       color={tones[tone].fill}
       style={styles.track}
     />

@@ -11,12 +11,12 @@ import {
 import {useAppDispatch, useAppSelector} from '@bhunadi/mobile/src/store/hooks';
 
 /** Runs the analysis queue, the restore and the sensor connection while an account is signed in. */
-export const useAccountTasks = (): void => {
+export const useAccountTasks = (isEnabled: boolean): void => {
   const dispatch = useAppDispatch();
   const accountId = useAppSelector(state => state.account.profile?.id);
 
   useEffect(() => {
-    if (accountId === undefined) {
+    if (!isEnabled || accountId === undefined) {
       return;
     }
     dispatch(startSync());
@@ -25,5 +25,5 @@ export const useAccountTasks = (): void => {
       dispatch(stopSync());
       dispatch(stopSensorConnection());
     };
-  }, [accountId, dispatch]);
+  }, [isEnabled, accountId, dispatch]);
 };

@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
+import {shallowEqual} from 'react-redux';
 
 import {
   getErrorCode,
@@ -11,7 +12,10 @@ type ActionState = {
 };
 
 export type AsyncAction<Arguments extends unknown[]> = ActionState & {
-  /** Never rejects: a failure sets `errorCode`. */
+  /**
+   * Never rejects: a failure sets `errorCode`. A call that repeats the one in progress, as a
+   * double tap does, only waits for it.
+   */
   run: (...parameters: Arguments) => Promise<void>;
 };
 
@@ -23,6 +27,10 @@ export const useAsyncAction = <Arguments extends unknown[]>(
     errorCode: null,
   });
 
+  const pendingCall = useRef<{parameters: Arguments; promise: Promise<void>}>(
+    null,
+  );
+
   const runAction = async (...parameters: Arguments): Promise<void> => {
     setState({status: 'running', errorCode: null});
     try {
@@ -33,5 +41,19 @@ export const useAsyncAction = <Arguments extends unknown[]>(
     }
   };
 
-  return {...state, run: runAction};
+  const runUnlessPending = (...parameters: Arguments): Promise<void> => {
+    if (
+      pendingCall.current &&
+      shallowEqual(pendingCall.current.parameters, parameters)
+    ) {
+      return pendingCall.current.promise;
+    }
+    const promise = runAction(...parameters).finally(() => {
+      pendingCall.current = null;
+    });
+    pendingCall.current = {parameters, promise};
+    return promise;
+  };
+
+  return {...state, run: runUnlessPending};
 };

@@ -11,7 +11,7 @@ type PickerProps = Pick<
   'visible' | 'locale' | 'startYear' | 'endYear' | 'validRange'
 >;
 
-/** Props for a DatePickerModal in the app's language that accepts no future date. */
+/** Props for a DatePickerModal in the app's language that accepts no date after the day on which it mounts. */
 export const usePastDatePickerProps = (): PickerProps => {
   const [validRange] = useState(() => ({
     startDate: new Date(FIRST_SELECTABLE_YEAR, 0),

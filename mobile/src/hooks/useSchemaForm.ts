@@ -13,6 +13,8 @@ export type SchemaFormConfig<Values, Output> = {
 
 type SchemaForm<Values> = {
   form: FormikContextType<Values>;
+  /** True once `onSubmit` has resolved. */
+  isSubmitted: boolean;
   /** Set when `onSubmit` rejects. The form keeps its values. */
   submitErrorCode: ErrorCode | null;
 };
@@ -30,5 +32,9 @@ export const useSchemaForm = <Values extends FormikValues, Output>({
     validationSchema: schema,
     onSubmit: values => submission.run(values),
   });
-  return {form, submitErrorCode: submission.errorCode};
+  return {
+    form,
+    isSubmitted: submission.status === 'succeeded',
+    submitErrorCode: submission.errorCode,
+  };
 };

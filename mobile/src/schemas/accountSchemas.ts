@@ -10,7 +10,7 @@ import {createEnumSchema} from '@bhunadi/common/src/api/primitives';
 import {isEmailAddress, normalizeEmail} from '@bhunadi/common/src/email';
 import {DISPLAY_NAME_MAX_LENGTH} from '@bhunadi/common/src/limits';
 import {createTextSchema} from '@bhunadi/mobile/src/schemas/inputSchemas';
-import {convertToLatinDigits} from '@bhunadi/mobile/src/schemas/typedNumber';
+import {normalizeNumericText} from '@bhunadi/mobile/src/schemas/typedNumber';
 
 export const createEmailStepSchema = (
   t: TFunction,
@@ -32,7 +32,7 @@ export const createCodeStepSchema = (
       .string()
       .default('')
       .transform((code: string) =>
-        convertToLatinDigits(code).replace(/[\s-]/g, ''),
+        normalizeNumericText(code).replace(/[\s-]/g, ''),
       )
       .matches(SIGN_IN_CODE_PATTERN, t('signIn.codeInvalid')),
   });

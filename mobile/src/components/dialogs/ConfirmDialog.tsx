@@ -34,22 +34,31 @@ export const ConfirmDialog = ({
     await onConfirm();
     onClose();
   });
+  const isRunning = confirmation.status === 'running';
+
+  // Closing would not cancel `onConfirm`, and would hide its failure.
+  const closeUnlessRunning = (): void => {
+    if (!isRunning) {
+      onClose();
+    }
+  };
 
   return (
     <Dialog
       title={title}
-      onClose={onClose}
+      onClose={closeUnlessRunning}
       buttons={
         <>
           <Button
             variant={isDestructive ? 'danger' : 'primary'}
             label={confirmLabel}
-            isLoading={confirmation.status === 'running'}
+            isLoading={isRunning}
             onPress={confirmation.run}
           />
           <Button
             variant="plain"
             label={cancelLabel ?? t('general.cancel')}
+            isDisabled={isRunning}
             onPress={onClose}
           />
         </>

@@ -1,11 +1,11 @@
+import {useNavigation} from '@react-navigation/native';
 import {FormikProvider, type FormikValues} from 'formik';
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@bhunadi/mobile/src/components/Button';
 import {DiscardGuard} from '@bhunadi/mobile/src/components/dialogs/DiscardGuard';
-import {ErrorBanner} from '@bhunadi/mobile/src/components/ErrorBanner';
-import {InputError} from '@bhunadi/mobile/src/components/inputs/InputError';
+import {SubmitErrors} from '@bhunadi/mobile/src/components/form/SubmitErrors';
 import {Screen} from '@bhunadi/mobile/src/components/layout/Screen';
 import {
   useSchemaForm,
@@ -17,13 +17,22 @@ type Props<Values, Output> = SchemaFormConfig<Values, Output> & {
   children: ReactNode;
 };
 
+/** Closes once `onSubmit` has resolved. */
 export const FormScreen = <Values extends FormikValues, Output>({
   title,
   children,
   ...config
 }: Props<Values, Output>): ReactNode => {
   const {t} = useTranslation();
-  const {form, submitErrorCode} = useSchemaForm(config);
+  const navigation = useNavigation();
+  const {form, isSubmitted, submitErrorCode} = useSchemaForm(config);
+
+  // Unlike a promise callback, an effect does not run after the user has left the screen.
+  useEffect(() => {
+    if (isSubmitted) {
+      navigation.goBack();
+    }
+  }, [isSubmitted, navigation]);
 
   return (
     <FormikProvider value={form}>
@@ -31,10 +40,7 @@ export const FormScreen = <Values extends FormikValues, Output>({
         title={title}
         footer={
           <>
-            {form.submitCount > 0 && !form.isValid && (
-              <InputError message={t('form.hasErrors')} />
-            )}
-            <ErrorBanner errorCode={submitErrorCode} />
+            <SubmitErrors errorCode={submitErrorCode} />
             <Button
               label={t('general.save')}
               isLoading={form.isSubmitting}
@@ -45,7 +51,7 @@ export const FormScreen = <Values extends FormikValues, Output>({
         {children}
       </Screen>
       <DiscardGuard
-        hasUnsavedData={form.dirty && !form.isSubmitting}
+        hasUnsavedData={form.dirty && !isSubmitted}
         message={t('discard.formMessage')}
       />
     </FormikProvider>

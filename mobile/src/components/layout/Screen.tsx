@@ -41,7 +41,10 @@ export const Screen = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const isOffline = useAppSelector(state => state.analysisQueue.isOffline);
+  // The network is monitored only while an account is signed in.
+  const isOffline = useAppSelector(
+    state => state.account.profile !== null && state.analysisQueue.isOffline,
+  );
 
   return (
     <KeyboardAvoidingView

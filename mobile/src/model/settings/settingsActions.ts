@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {Mutex} from 'async-mutex';
 import {loadAsync as loadFonts} from 'expo-font';
 import {getLocales} from 'expo-localization';
 
@@ -12,6 +13,9 @@ import {getFontSources} from '@bhunadi/mobile/src/translations/fonts';
 import {i18n} from '@bhunadi/mobile/src/translations/i18n';
 
 const SETTINGS_STORAGE_KEY = 'settings';
+
+/** Applies updates in call order, although one can wait for its fonts. */
+const updateMutex = new Mutex();
 
 const getDeviceLanguage = (): Language => {
   const [{languageCode}] = getLocales();
@@ -39,10 +43,11 @@ export const loadSettings = (): AppThunk<Promise<void>> => async dispatch => {
 
 export const updateSettings =
   (settings: Partial<Settings>): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    await dispatch(applySettings(settings));
-    await AsyncStorage.setItem(
-      SETTINGS_STORAGE_KEY,
-      JSON.stringify(getState().settings),
-    );
-  };
+  (dispatch, getState) =>
+    updateMutex.runExclusive(async () => {
+      await dispatch(applySettings(settings));
+      await AsyncStorage.setItem(
+        SETTINGS_STORAGE_KEY,
+        JSON.stringify(getState().settings),
+      );
+    });

@@ -77,7 +77,10 @@ export const DiagnosisScreen = ({
       footer={<ShareButton detail={detail} />}
       scrollRef={scrollRef}>
       <ReadingHeader reading={reading} field={field} />
-      <AnalysisProgress reading={reading} onRetry={rerunAnalysis} />
+      <AnalysisProgress
+        reading={reading}
+        onRetry={() => rerunAnalysis(reading.requestedLanguage ?? undefined)}
+      />
       <ErrorBanner errorCode={analysisRequest.errorCode} />
       {diagnosisId !== undefined && diagnosisId !== reading.diagnosisId && (
         <Banner

@@ -19,10 +19,9 @@ import {LocationInputs} from '@bhunadi/mobile/src/screens/FieldFormScreen/compon
 
 export const FieldFormScreen = ({
   route,
-  navigation,
 }: ScreenProps<'FieldForm'>): ReactNode => {
   const {t} = useTranslation();
-  // One id for the lifetime of the form, so a double tap on Save creates one field.
+  // One id for the lifetime of the form, so a repeated Save creates one field.
   const [fieldId] = useState(() => route.params.fieldId ?? createUuid());
   const fieldQuery = useGetFieldQuery(fieldId);
   const suggestionsQuery = useGetFieldSuggestionsQuery();
@@ -44,9 +43,7 @@ export const FieldFormScreen = ({
         fieldQuery.data ?? {stateId: lastStateId},
       )}
       schema={createFieldSchema(t)}
-      onSubmit={input =>
-        saveField({fieldId, input}).unwrap().then(navigation.goBack)
-      }>
+      onSubmit={input => saveField({fieldId, input}).unwrap()}>
       <FieldInputs clientNames={clientNames} />
       <LocationInputs />
     </FormScreen>

@@ -56,6 +56,7 @@ export const FieldListScreen = (): ReactNode => {
       )}
       <PagedList
         query={query}
+        search={search}
         header={
           <>
             <RestoreBanner />

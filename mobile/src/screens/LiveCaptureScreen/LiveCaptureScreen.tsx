@@ -5,11 +5,10 @@ import {v4 as createUuid} from 'uuid';
 
 import {NOTE_MAX_LENGTH} from '@bhunadi/common/src/limits';
 import {Card} from '@bhunadi/mobile/src/components/Card';
-import {ErrorBanner} from '@bhunadi/mobile/src/components/ErrorBanner';
 import {FormTextInput} from '@bhunadi/mobile/src/components/form/FormTextInput';
+import {SubmitErrors} from '@bhunadi/mobile/src/components/form/SubmitErrors';
 import {Column} from '@bhunadi/mobile/src/components/layout/Column';
 import {Screen} from '@bhunadi/mobile/src/components/layout/Screen';
-import {usePosition} from '@bhunadi/mobile/src/hooks/usePosition';
 import {useSchemaForm} from '@bhunadi/mobile/src/hooks/useSchemaForm';
 import {useServices} from '@bhunadi/mobile/src/hooks/useServices';
 import {captureReading} from '@bhunadi/mobile/src/model/reading/captureReading';
@@ -23,6 +22,7 @@ import {SensorBanners} from '@bhunadi/mobile/src/screens/LiveCaptureScreen/compo
 import {SensorCard} from '@bhunadi/mobile/src/screens/LiveCaptureScreen/components/SensorCard';
 import {StabilityVibration} from '@bhunadi/mobile/src/screens/LiveCaptureScreen/components/StabilityVibration';
 import {ValueTile} from '@bhunadi/mobile/src/screens/LiveCaptureScreen/components/ValueTile';
+import {useFreshCoordinates} from '@bhunadi/mobile/src/screens/LiveCaptureScreen/useFreshCoordinates';
 import {useAppDispatch} from '@bhunadi/mobile/src/store/hooks';
 
 /** Selects no sample state itself, so a sample re-renders only the components that display it. */
@@ -34,23 +34,31 @@ export const LiveCaptureScreen = ({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {systemControls} = useServices();
-  const position = usePosition(true);
+  const getCoordinates = useFreshCoordinates();
   // One id for the lifetime of the screen, so a double tap on Capture saves one reading.
   const [readingId] = useState(() => createUuid());
 
-  const {form, submitErrorCode} = useSchemaForm({
+  const {form, isSubmitted, submitErrorCode} = useSchemaForm({
     initialValues: {note: ''},
     schema: createNoteSchema(t),
-    onSubmit: async ({note}) => {
-      const coordinates =
-        position?.status === 'found' ? position.coordinates : null;
-      await dispatch(captureReading({readingId, fieldId, note, coordinates}));
-      navigation.replace('Analyse', {readingId});
-    },
+    onSubmit: ({note}) =>
+      dispatch(
+        captureReading({
+          readingId,
+          fieldId,
+          note,
+          coordinates: getCoordinates(),
+        }),
+      ),
   });
 
   useLayoutEffect(() => void dispatch(clearSamples()), [dispatch]);
   useEffect(() => systemControls.keepScreenAwake(), [systemControls]);
+  useEffect(() => {
+    if (isSubmitted) {
+      navigation.replace('Analyse', {readingId});
+    }
+  }, [isSubmitted, navigation, readingId]);
 
   return (
     <FormikProvider value={form}>
@@ -58,7 +66,7 @@ export const LiveCaptureScreen = ({
         title={t('capture.title')}
         footer={
           <>
-            <ErrorBanner errorCode={submitErrorCode} />
+            <SubmitErrors errorCode={submitErrorCode} />
             <CaptureButton />
           </>
         }>
@@ -80,7 +88,7 @@ export const LiveCaptureScreen = ({
           <SensorCard />
         </Column>
       </Screen>
-      <CaptureDiscardGuard />
+      <CaptureDiscardGuard isCaptured={isSubmitted} />
       <StabilityVibration />
     </FormikProvider>
   );

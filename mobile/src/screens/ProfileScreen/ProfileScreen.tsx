@@ -6,14 +6,11 @@ import {FormCard} from '@bhunadi/mobile/src/components/form/FormCard';
 import {FormScreen} from '@bhunadi/mobile/src/components/form/FormScreen';
 import {FormTextInput} from '@bhunadi/mobile/src/components/form/FormTextInput';
 import {updateProfile} from '@bhunadi/mobile/src/model/account/accountActions';
-import type {ScreenProps} from '@bhunadi/mobile/src/navigation/routes';
 import {createProfileSchema} from '@bhunadi/mobile/src/schemas/accountSchemas';
 import {RoleInput} from '@bhunadi/mobile/src/screens/ProfileScreen/components/RoleInput';
 import {useAppDispatch, useAppSelector} from '@bhunadi/mobile/src/store/hooks';
 
-export const ProfileScreen = ({
-  navigation,
-}: ScreenProps<'Profile'>): ReactNode => {
+export const ProfileScreen = (): ReactNode => {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const profile = useAppSelector(state => state.account.profile);
@@ -24,9 +21,7 @@ export const ProfileScreen = ({
         title={t('profile.title')}
         initialValues={{displayName: profile.displayName, role: profile.role}}
         schema={createProfileSchema(t)}
-        onSubmit={update =>
-          dispatch(updateProfile(update)).then(navigation.goBack)
-        }>
+        onSubmit={update => dispatch(updateProfile(update))}>
         <FormCard>
           <FormTextInput
             name="displayName"

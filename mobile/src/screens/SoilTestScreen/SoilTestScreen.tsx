@@ -33,8 +33,8 @@ export const SoilTestScreen = ({
   const [saveSoilTest] = useSaveSoilTestMutation();
   const field = fieldQuery.data;
 
-  const saveAndClose = (soilTest: SoilTest | null): Promise<void> =>
-    saveSoilTest({fieldId, soilTest}).unwrap().then(navigation.goBack);
+  const storeSoilTest = (soilTest: SoilTest | null): Promise<unknown> =>
+    saveSoilTest({fieldId, soilTest}).unwrap();
 
   if (!field) {
     return <PlaceholderScreen title={t('soilTest.title')} query={fieldQuery} />;
@@ -44,7 +44,7 @@ export const SoilTestScreen = ({
       title={t('soilTest.title')}
       initialValues={createSoilCardFormValues(field.soilTest)}
       schema={createSoilCardSchema(t)}
-      onSubmit={card => saveAndClose(convertToSoilTest(card))}>
+      onSubmit={card => storeSoilTest(convertToSoilTest(card))}>
       <Text>{t('soilTest.instructions')}</Text>
       <FormCard>
         <FormPicker
@@ -59,7 +59,9 @@ export const SoilTestScreen = ({
         ))}
       </FormCard>
       {field.soilTest && (
-        <RemoveSoilTestButton onRemove={() => saveAndClose(null)} />
+        <RemoveSoilTestButton
+          onRemove={() => storeSoilTest(null).then(navigation.goBack)}
+        />
       )}
     </FormScreen>
   );

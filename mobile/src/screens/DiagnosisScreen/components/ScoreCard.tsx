@@ -21,7 +21,7 @@ export const ScoreCard = ({title, score, children}: Props): ReactNode => {
   return (
     <Card title={title} badge={<RiskBadge score={score} />}>
       <Row gap="md" accessible aria-label={scoreLabel}>
-        <Column fill>
+        <Column fill aria-hidden>
           <ProgressBar
             tone={RISK_APPEARANCES[getRiskLevel(score)].tone}
             label={title}

@@ -1,12 +1,11 @@
 import {subDays} from 'date-fns/subDays';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DatePickerModal} from 'react-native-paper-dates';
 
 import {Chip} from '@bhunadi/mobile/src/components/Chip';
 import {OptionDialog} from '@bhunadi/mobile/src/components/dialogs/OptionDialog';
 import {useDialog} from '@bhunadi/mobile/src/hooks/useDialog';
-import {usePastDatePickerProps} from '@bhunadi/mobile/src/hooks/usePastDatePickerProps';
+import {DateRangePicker} from '@bhunadi/mobile/src/screens/HistoryScreen/components/DateRangePicker';
 import {
   formatDate,
   formatIsoDate,
@@ -36,7 +35,6 @@ export const DateFilter = ({dateRange, onChange}: Props): ReactNode => {
   const {t} = useTranslation();
   const periodDialog = useDialog();
   const calendar = useDialog();
-  const pickerProps = usePastDatePickerProps();
   const [selectedPeriod, setSelectedPeriod] = useState<Period>('all');
   const label = dateRange
     ? [...new Set([dateRange.startDate, dateRange.endDate])]
@@ -58,18 +56,9 @@ export const DateFilter = ({dateRange, onChange}: Props): ReactNode => {
     );
   };
 
-  const selectDates = ({
-    startDate,
-    endDate,
-  }: {
-    startDate?: Date;
-    endDate?: Date;
-  }): void => {
-    calendar.close();
-    if (startDate) {
-      setSelectedPeriod('custom');
-      onChange(createDateRange(startDate, endDate ?? startDate));
-    }
+  const selectDates = (firstDate: Date, secondDate: Date): void => {
+    setSelectedPeriod('custom');
+    onChange(createDateRange(firstDate, secondDate));
   };
 
   return (
@@ -94,16 +83,7 @@ export const DateFilter = ({dateRange, onChange}: Props): ReactNode => {
         />
       )}
       {calendar.isOpen && (
-        <DatePickerModal
-          {...pickerProps}
-          mode="range"
-          startLabel={t('datePicker.start')}
-          endLabel={t('datePicker.end')}
-          startDate={undefined}
-          endDate={undefined}
-          onConfirm={selectDates}
-          onDismiss={calendar.close}
-        />
+        <DateRangePicker onSelect={selectDates} onClose={calendar.close} />
       )}
     </>
   );

@@ -49,6 +49,7 @@ export const FieldFilter = ({field, onChange}: Props): ReactNode => {
           />
           <PagedList
             query={query}
+            search={search}
             header={
               <OptionRow
                 label={t('history.allFields')}

@@ -22,6 +22,12 @@ export const CaptureButton = (): ReactNode => {
   const warning = useAppSelector(selectCaptureWarning);
   const [shownWarning, setShownWarning] = useState<typeof warning>(null);
 
+  // The open dialog follows the samples, because those are what "Capture anyway" stores.
+  const nextWarning = canCapture ? (warning ?? shownWarning) : null;
+  if (shownWarning !== null && shownWarning !== nextWarning) {
+    setShownWarning(nextWarning);
+  }
+
   return (
     <>
       {!canCapture && (

@@ -6,14 +6,16 @@ import {DiscardGuard} from '@bhunadi/mobile/src/components/dialogs/DiscardGuard'
 import {selectHasSamples} from '@bhunadi/mobile/src/model/sensor/sampleSelectors';
 import {useAppSelector} from '@bhunadi/mobile/src/store/hooks';
 
-export const CaptureDiscardGuard = (): ReactNode => {
+type Props = {isCaptured: boolean};
+
+export const CaptureDiscardGuard = ({isCaptured}: Props): ReactNode => {
   const {t} = useTranslation();
-  const {dirty: hasNote, isSubmitting} = useFormikContext();
+  const {dirty: hasNote} = useFormikContext();
   const hasSamples = useAppSelector(selectHasSamples);
 
   return (
     <DiscardGuard
-      hasUnsavedData={(hasSamples || hasNote) && !isSubmitting}
+      hasUnsavedData={(hasSamples || hasNote) && !isCaptured}
       message={t('discard.captureMessage')}
     />
   );
