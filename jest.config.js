@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   'standard-navigation',
   '@reduxjs',
   '@shopify/flash-list',
+  'color',
   'd3-',
   'immer',
   'internmap',
@@ -35,7 +36,7 @@ const androidProject = {
   roots: ['<rootDir>', '<rootDir>/../dev/app'],
   preset: 'jest-expo/android',
   transform: {
-    '\\.[jt]sx?$': [
+    '\\.m?[jt]sx?$': [
       'babel-jest',
       {
         presets: ['babel-preset-expo'],
