@@ -3,7 +3,6 @@ import {StatusBar} from 'expo-status-bar';
 import {useState, type ReactNode} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -24,18 +23,16 @@ export const App = ({services}: Props): ReactNode => {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <ServicesContext value={services}>
-            <StoreProvider store={store}>
-              <StatusBar style="light" />
-              <ErrorBoundary
-                FallbackComponent={RecoveryScreen}
-                onError={hideSplashScreen}>
-                <StartupGate />
-              </ErrorBoundary>
-            </StoreProvider>
-          </ServicesContext>
-        </KeyboardProvider>
+        <ServicesContext value={services}>
+          <StoreProvider store={store}>
+            <StatusBar style="light" />
+            <ErrorBoundary
+              FallbackComponent={RecoveryScreen}
+              onError={hideSplashScreen}>
+              <StartupGate />
+            </ErrorBoundary>
+          </StoreProvider>
+        </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

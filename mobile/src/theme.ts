@@ -1,4 +1,4 @@
-import {configureFonts, MD3LightTheme, type MD3Theme} from 'react-native-paper';
+import {configureFonts, DefaultTheme, type MD3Theme} from 'react-native-paper';
 
 export const colors = {
   primary: '#17663A',
@@ -51,11 +51,11 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const createPaperTheme = (fontFamily: string): MD3Theme => ({
-  ...MD3LightTheme,
+  ...DefaultTheme,
   // Letter spacing breaks the headline that joins Devanagari, Bengali and Gurmukhi letters.
   fonts: configureFonts({config: {fontFamily, letterSpacing: 0}}),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     primaryContainer: colors.primaryLight,
     onPrimaryContainer: colors.primaryDark,
@@ -68,6 +68,6 @@ export const createPaperTheme = (fontFamily: string): MD3Theme => ({
     outline: colors.outline,
     outlineVariant: colors.border,
     error: tones.danger.foreground,
-    elevation: {...MD3LightTheme.colors.elevation, level3: colors.surface},
+    elevation: {...DefaultTheme.colors.elevation, level3: colors.surface},
   },
 });

@@ -10,10 +10,10 @@ import {useAppDispatch} from '@bhunadi/mobile/src/store/hooks';
 /** Queues an analysis of the reading, by default in the app's language. */
 export const useAnalysisRequest = (
   readingId: string,
-): AsyncAction<[language?: Language]> => {
+): AsyncAction<[language?: Language | null]> => {
   const dispatch = useAppDispatch();
   const appLanguage = useLanguage();
-  return useAsyncAction((language = appLanguage) =>
-    dispatch(requestAnalysis({readingId, language})),
+  return useAsyncAction(language =>
+    dispatch(requestAnalysis({readingId, language: language ?? appLanguage})),
   );
 };

@@ -1,5 +1,7 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {DeviceEventEmitter, Modal, StyleSheet, TextInput} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
 
 import {Card} from '@bhunadi/mobile/src/components/Card';
 
@@ -89,9 +91,14 @@ export const getCard = (title: string) =>
       .findLast(card => card.props.title === title),
   );
 
-/** Gesture recognition is native, so this sends the event that ends a left swipe. */
-export const swipeRowLeft = async (name: string) => {
-  fireEvent(getControl(name), 'swipeableWillOpen');
+/** Gesture recognition is native, so this sends the events of a finished left swipe. */
+export const swipeRowLeft = async (name: string, distance = 120) => {
+  const detector = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .find(row => within(row).queryByText(name));
+  act(() =>
+    fireGestureHandler(detector.props.gesture, [{translationX: -distance}]),
+  );
   await advanceTime();
 };
 

@@ -18,6 +18,7 @@ import {
   getControl,
   getTitle,
   pressSystemBack,
+  swipeRowLeft,
   tapControl,
   tapControls,
 } from '@bhunadi/mobile/test/app/userActions';
@@ -62,6 +63,15 @@ test('a failed deletion shows the error in the confirmation', async () => {
   expect(
     getActiveWindow().getByText(/storage could not be used/),
   ).toBeOnTheScreen();
+});
+
+test('a short swipe does not open the confirmation', async () => {
+  await insertField(services.database);
+  await renderSignedInApp();
+
+  await swipeRowLeft('North plot', 40);
+
+  expect(getTitle()).toBe('Fields');
 });
 
 test('TalkBack opens the confirmation with an action instead of a swipe', async () => {

@@ -40,7 +40,9 @@ export const Dialog = ({
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView
+            persistentScrollbar
+            contentContainerStyle={styles.content}>
             <Text role="heading" variant="title">
               {title}
             </Text>

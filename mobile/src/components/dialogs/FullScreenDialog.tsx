@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
-import {Modal, StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {TitleBar} from '@bhunadi/mobile/src/components/layout/TitleBar';

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {NoticeStrip} from '@bhunadi/mobile/src/components/layout/NoticeStrip';
@@ -41,6 +40,7 @@ export const Screen = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
   // The network is monitored only while an account is signed in.
   const isOffline = useAppSelector(
     state => state.account.profile !== null && state.analysisQueue.isOffline,
@@ -49,6 +49,7 @@ export const Screen = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
       style={[
         styles.screen,
         {paddingLeft: insets.left, paddingRight: insets.right},
@@ -84,7 +85,7 @@ export const Screen = ({
       {footer && (
         <View style={[styles.footer, isTab && styles.tabFooter]}>{footer}</View>
       )}
-      {!isTab && <View style={{height: insets.bottom}} />}
+      <View style={{height: bottomInset}} />
     </KeyboardAvoidingView>
   );
 };

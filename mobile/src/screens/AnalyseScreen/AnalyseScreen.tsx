@@ -65,7 +65,7 @@ export const AnalyseScreen = ({
             )}
             isLoading={reading.status === 'sending'}
             isDisabled={reading.status === 'pending' && !reading.errorMessage}
-            onPress={analysisRequest.run}
+            onPress={() => analysisRequest.run(reading.requestedLanguage)}
           />
         </>
       }>

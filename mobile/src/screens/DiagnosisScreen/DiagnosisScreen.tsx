@@ -58,7 +58,7 @@ export const DiagnosisScreen = ({
     scrollRef.current?.scrollTo({y: 0});
   };
   const showNewestDiagnosis = (): void => showDiagnosis(undefined);
-  const rerunAnalysis = (language?: Language): void => {
+  const rerunAnalysis = (language?: Language | null): void => {
     showNewestDiagnosis();
     void analysisRequest.run(language);
   };
@@ -79,7 +79,7 @@ export const DiagnosisScreen = ({
       <ReadingHeader reading={reading} field={field} />
       <AnalysisProgress
         reading={reading}
-        onRetry={() => rerunAnalysis(reading.requestedLanguage ?? undefined)}
+        onRetry={() => rerunAnalysis(reading.requestedLanguage)}
       />
       <ErrorBanner errorCode={analysisRequest.errorCode} />
       {diagnosisId !== undefined && diagnosisId !== reading.diagnosisId && (

@@ -3,7 +3,7 @@ import {useEffect, useLayoutEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 
-import {NOTE_MAX_LENGTH} from '@bhunadi/common/src/limits';
+import {MEASUREMENT_NAMES, NOTE_MAX_LENGTH} from '@bhunadi/common/src/limits';
 import {Card} from '@bhunadi/mobile/src/components/Card';
 import {FormTextInput} from '@bhunadi/mobile/src/components/form/FormTextInput';
 import {SubmitErrors} from '@bhunadi/mobile/src/components/form/SubmitErrors';
@@ -72,11 +72,10 @@ export const LiveCaptureScreen = ({
         }>
         <Column gap="sm">
           <SensorBanners />
-          <ValueTile name="moisturePct">
-            <LiveWaterGauge fieldId={fieldId} />
-          </ValueTile>
-          <ValueTile name="ecDsM" />
-          <ValueTile name="tempC" />
+          {MEASUREMENT_NAMES.map(name => (
+            <ValueTile key={name} name={name} />
+          ))}
+          <LiveWaterGauge fieldId={fieldId} />
           <Card>
             <FormTextInput
               name="note"

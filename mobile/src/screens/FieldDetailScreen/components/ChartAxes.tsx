@@ -1,18 +1,20 @@
-import type {ScaleLinear, ScaleTime} from 'd3-scale';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {G, Line, Text as SvgText} from 'react-native-svg';
 
 import {useLanguage} from '@bhunadi/mobile/src/hooks/useLanguage';
+import {
+  applyScale,
+  listTicks,
+  type Scale,
+} from '@bhunadi/mobile/src/screens/FieldDetailScreen/chartScales';
 import {colors, spacing, typography} from '@bhunadi/mobile/src/theme';
 import {getFontFamily} from '@bhunadi/mobile/src/translations/fonts';
 import {formatDate} from '@bhunadi/mobile/src/translations/formatDate';
 
-const TICK_COUNT = 4;
-
 type Props = {
-  timeScale: ScaleTime<number, number>;
-  valueScale: ScaleLinear<number, number>;
+  timeScale: Scale;
+  valueScale: Scale;
 };
 
 export const ChartAxes = ({timeScale, valueScale}: Props): ReactNode => {
@@ -22,28 +24,28 @@ export const ChartAxes = ({timeScale, valueScale}: Props): ReactNode => {
     fontSize: typography.caption.fontSize,
     fill: colors.secondaryText,
   };
-  const [left, right] = timeScale.range();
-  const [bottom] = valueScale.range();
-  const [startLabel, endLabel] = timeScale
-    .domain()
-    .map(date => formatDate(date.toISOString(), t));
+  const [left, right] = timeScale.range;
+  const [bottom] = valueScale.range;
+  const [startLabel, endLabel] = timeScale.domain.map(timeMs =>
+    formatDate(new Date(timeMs).toISOString(), t),
+  );
 
   return (
     <G>
-      {valueScale.ticks(TICK_COUNT).map(value => (
+      {listTicks(valueScale).map(value => (
         <G key={value}>
           <Line
             x1={left}
             x2={right}
-            y1={valueScale(value)}
-            y2={valueScale(value)}
+            y1={applyScale(valueScale, value)}
+            y2={applyScale(valueScale, value)}
             stroke={colors.outline}
             strokeOpacity={0.3}
           />
           <SvgText
             {...labelProps}
             x={left - spacing.sm}
-            y={valueScale(value) + spacing.xs}
+            y={applyScale(valueScale, value) + spacing.xs}
             textAnchor="end">
             {value}
           </SvgText>

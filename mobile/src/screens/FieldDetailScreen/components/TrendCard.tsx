@@ -18,7 +18,7 @@ import {
 } from '@bhunadi/mobile/src/screens/FieldDetailScreen/trendSeries';
 import {colors} from '@bhunadi/mobile/src/theme';
 
-const MINIMUM_AXIS_RANGES: Record<TrendMetric, Range> = {
+const MINIMUM_DOMAINS: Record<TrendMetric, Range> = {
   moisturePct: {min: 0, max: 60},
   ecDsM: {min: 0, max: 1},
   tempC: {min: 15, max: 35},
@@ -63,7 +63,7 @@ export const TrendCard = ({field}: Props): ReactNode => {
       ) : (
         <TrendChart
           seriesList={seriesList}
-          minimumRange={MINIMUM_AXIS_RANGES[metric]}
+          minimumDomain={MINIMUM_DOMAINS[metric]}
           band={band}
         />
       )}

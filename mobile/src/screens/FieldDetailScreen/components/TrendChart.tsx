@@ -1,16 +1,15 @@
-import {scaleLinear, scaleTime} from 'd3-scale';
-import {line} from 'd3-shape';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Circle, G, Path, Rect, Svg} from 'react-native-svg';
+import {Circle, G, Polyline, Rect, Svg} from 'react-native-svg';
 
 import type {Range} from '@bhunadi/common/src/limits';
 import type {WaterBand} from '@bhunadi/common/src/waterStatus';
 import {
-  getTimeDomain,
-  getValueDomain,
-} from '@bhunadi/mobile/src/screens/FieldDetailScreen/chartDomains';
+  applyScale,
+  createTimeScale,
+  createValueScale,
+} from '@bhunadi/mobile/src/screens/FieldDetailScreen/chartScales';
 import {ChartAxes} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/ChartAxes';
 import {
   describeSeries,
@@ -24,29 +23,32 @@ const MARGIN = {top: 12, right: 8, bottom: 30, left: 36};
 /** Markers would overlap on a longer series. */
 const MAX_MARKER_COUNT = 40;
 
-type Props = {seriesList: TrendSeries[]; minimumRange: Range; band?: WaterBand};
+type Props = {
+  seriesList: TrendSeries[];
+  minimumDomain: Range;
+  band?: WaterBand;
+};
 
 export const TrendChart = ({
   seriesList,
-  minimumRange,
+  minimumDomain,
   band,
 }: Props): ReactNode => {
   const {t} = useTranslation();
   const [width, setWidth] = useState(0);
   const plotWidth = Math.max(width - MARGIN.left - MARGIN.right, 0);
   const allPoints = seriesList.flatMap(series => series.points);
-  const timeScale = scaleTime(getTimeDomain(allPoints), [
+  const timeScale = createTimeScale(allPoints, [
     MARGIN.left,
     MARGIN.left + plotWidth,
   ]);
-  const valueScale = scaleLinear(getValueDomain(allPoints, minimumRange), [
+  const valueScale = createValueScale(allPoints, minimumDomain, [
     CHART_HEIGHT - MARGIN.bottom,
     MARGIN.top,
-  ]).nice();
+  ]);
   const getX = (point: SeriesPoint): number =>
-    timeScale(Date.parse(point.capturedAt));
-  const getY = (point: SeriesPoint): number => valueScale(point.value);
-  const createPath = line(getX, getY);
+    applyScale(timeScale, Date.parse(point.capturedAt));
+  const getY = (value: number): number => applyScale(valueScale, value);
 
   return (
     <View
@@ -59,17 +61,17 @@ export const TrendChart = ({
           <Rect
             testID="adequate-band"
             x={MARGIN.left}
-            y={valueScale(band.maxPct)}
+            y={getY(band.maxPct)}
             width={plotWidth}
-            height={valueScale(band.minPct) - valueScale(band.maxPct)}
+            height={getY(band.minPct) - getY(band.maxPct)}
             fill={colors.chartBand}
           />
         )}
         <ChartAxes timeScale={timeScale} valueScale={valueScale} />
         {seriesList.map(({label, points, color, dashPattern}) => (
           <G key={label}>
-            <Path
-              d={createPath(points) ?? ''}
+            <Polyline
+              points={points.flatMap(point => [getX(point), getY(point.value)])}
               fill="none"
               stroke={color}
               strokeWidth={2}
@@ -82,7 +84,7 @@ export const TrendChart = ({
                   key={index}
                   testID="trend-marker"
                   cx={getX(point)}
-                  cy={getY(point)}
+                  cy={getY(point.value)}
                   r={3.5}
                   fill={color}
                 />

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 
+import {Card} from '@bhunadi/mobile/src/components/Card';
 import {SoilTypePrompt} from '@bhunadi/mobile/src/components/reading/SoilTypePrompt';
 import {WaterGauge} from '@bhunadi/mobile/src/components/reading/WaterGauge';
 import {useGetFieldQuery} from '@bhunadi/mobile/src/model/field/fieldApi';
@@ -22,11 +23,13 @@ export const LiveWaterGauge = ({fieldId}: Props): ReactNode => {
   }
   return (
     moisturePct !== null && (
-      <WaterGauge
-        moisturePct={moisturePct}
-        soilType={field.soilType}
-        crop={field.crop}
-      />
+      <Card>
+        <WaterGauge
+          moisturePct={moisturePct}
+          soilType={field.soilType}
+          crop={field.crop}
+        />
+      </Card>
     )
   );
 };

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import type {MeasurementName} from '@bhunadi/common/src/limits';
 import {Badge} from '@bhunadi/mobile/src/components/badges/Badge';
@@ -10,7 +11,7 @@ import {
   selectLatestValue,
 } from '@bhunadi/mobile/src/model/sensor/sampleSelectors';
 import {useAppSelector} from '@bhunadi/mobile/src/store/hooks';
-import {colors} from '@bhunadi/mobile/src/theme';
+import {colors, spacing} from '@bhunadi/mobile/src/theme';
 import {
   formatMeasurementValue,
   MEASUREMENT_UNITS,
@@ -22,9 +23,9 @@ const INDICATOR_APPEARANCES = {
   stable: {tone: 'success', icon: 'check-circle'},
 } as const;
 
-type Props = {name: MeasurementName; children?: ReactNode};
+type Props = {name: MeasurementName};
 
-export const ValueTile = ({name, children}: Props): ReactNode => {
+export const ValueTile = ({name}: Props): ReactNode => {
   const {t} = useTranslation();
   const value = useAppSelector(state => selectLatestValue(state, name));
   const isStable = useAppSelector(state => selectIsValueStable(state, name));
@@ -40,13 +41,17 @@ export const ValueTile = ({name, children}: Props): ReactNode => {
           label={t(`capture.${indicator}`)}
         />
       }>
-      <Text variant="display">
+      <Text variant="display" style={styles.value}>
         {value === null ? '–' : formatMeasurementValue(name, value)}{' '}
         <Text variant="title" color={colors.secondaryText}>
           {MEASUREMENT_UNITS[name]}
         </Text>
       </Text>
-      {children}
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  // Digits need less than the line height, and all three tiles must fit on a small screen.
+  value: {marginVertical: -spacing.sm - spacing.xs},
+});

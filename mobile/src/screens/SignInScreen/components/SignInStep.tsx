@@ -1,4 +1,4 @@
-import {FormikProvider, type FormikValues} from 'formik';
+import {ErrorMessage, FormikProvider, type FormikValues} from 'formik';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -28,6 +28,10 @@ export const SignInStep = <Values extends FormikValues, Output>({
         header={<BrandHeader />}
         footer={
           <>
+            {/* The checkbox can be outside the viewport, so its error is beside the button. */}
+            <ErrorMessage name="isDisclaimerAccepted">
+              {message => <InputError message={message} />}
+            </ErrorMessage>
             {submitErrorCode && (
               <InputError message={t(`errors.${submitErrorCode}`)} />
             )}
