@@ -1,19 +1,19 @@
-import * as yup from 'yup';
+import * as v from 'valibot';
 
 import {EMAIL_MAX_LENGTH} from '@bhunadi/common/src/limits';
 
-/** yup alone accepts any local part length, and a domain without a dot such as "asha@gmail". */
+/** rfcEmail alone accepts any local part length, and a domain without a dot such as "asha@gmail". */
 const DELIVERABLE_ADDRESS_PATTERN = /^[^@]{1,64}@.+\.[a-z]{2,}$/;
 
-const emailSchema = yup
-  .string()
-  .required()
-  .max(EMAIL_MAX_LENGTH)
-  .email()
-  .matches(DELIVERABLE_ADDRESS_PATTERN);
+const emailSchema = v.pipe(
+  v.string(),
+  v.maxLength(EMAIL_MAX_LENGTH),
+  v.rfcEmail(),
+  v.regex(DELIVERABLE_ADDRESS_PATTERN),
+);
 
 export const normalizeEmail = (email: string): string =>
   email.trim().toLowerCase();
 
 export const isEmailAddress = (text: string): boolean =>
-  emailSchema.isValidSync(normalizeEmail(text));
+  v.is(emailSchema, normalizeEmail(text));

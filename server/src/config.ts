@@ -1,6 +1,7 @@
 import express from 'express';
-import * as yup from 'yup';
+import * as v from 'valibot';
 
+import {isInRange, type Range} from '@bhunadi/common/src/limits';
 import {DEFAULT_RATE_LIMITS} from '@bhunadi/server/src/http/rateLimiter';
 
 export type TrustProxy = boolean | number | string;
@@ -21,80 +22,88 @@ const isTrustProxy = (value: TrustProxy): boolean => {
   }
 };
 
-const requiredSchema = yup.string().required('${path} is required');
-
 // The message omits the value, because a URL can contain a password.
 const createUrlSchema = (
   pattern: RegExp,
   form: string,
-): yup.StringSchema<string> =>
-  requiredSchema.test(
-    'url',
-    `\${path} must be a URL of the form ${form}`,
-    url => pattern.test(url) && URL.canParse(url),
+): v.GenericSchema<string> =>
+  v.pipe(
+    v.string(),
+    v.check(
+      url => pattern.test(url) && URL.canParse(url),
+      `must be a URL of the form ${form}`,
+    ),
   );
 
-const createWeatherUrlSchema = (path: string): yup.StringSchema<string> =>
+const createWeatherUrlSchema = (path: string): v.GenericSchema<string> =>
   createUrlSchema(
     new RegExp(`^https?://[^@?#]+${path}$`),
     `https://host${path}`,
   );
 
-const createIntegerSchema = (min: number, max: number): yup.NumberSchema => {
-  const message = `\${path} must be an integer from ${min} to ${max}; received \${originalValue}`;
-  return yup
-    .number()
-    .typeError(message)
-    .integer(message)
-    .min(min, message)
-    .max(max, message);
-};
+const createIntegerSchema = (range: Range): v.GenericSchema<string, number> =>
+  v.pipe(
+    v.string(),
+    v.trim(),
+    v.check(
+      text => /^\d+$/.test(text) && isInRange(Number(text), range),
+      ({input}) =>
+        `must be an integer from ${range.min} to ${range.max}; received ${input}`,
+    ),
+    v.transform(Number),
+  );
 
-const configSchema = yup.object({
+const configSchema = v.object({
   DATABASE_URL: createUrlSchema(
     /^postgres(ql)?:\/\//,
     'postgresql://user:password@host/database',
   ),
   SMTP_URL: createUrlSchema(/^smtps?:\/\/./, 'smtps://user:password@host'),
-  MAIL_FROM: requiredSchema.matches(
-    /\S@\S/,
-    '${path} must contain an email address; received ${value}',
+  MAIL_FROM: v.pipe(
+    v.string(),
+    v.regex(
+      /\S@\S/,
+      ({input}) => `must contain an email address; received ${input}`,
+    ),
   ),
   WEATHER_FORECAST_URL: createWeatherUrlSchema('/v1/forecast'),
   WEATHER_ARCHIVE_URL: createWeatherUrlSchema('/v1/archive'),
-  WEATHER_API_KEY: yup
-    .string()
-    .matches(/^[!-~]+$/, '${path} must be printable ASCII without spaces'),
-  HOST: yup.string().default('127.0.0.1'),
-  PORT: createIntegerSchema(0, 65_535).default(3000),
-  TRUST_PROXY: yup
-    .mixed<TrustProxy>()
-    .transform(parseTrustProxy)
-    .default('loopback')
-    .test(
-      'trustProxy',
-      '${path} must be a value of the Express setting "trust proxy"; received ${value}',
-      isTrustProxy,
+  WEATHER_API_KEY: v.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^[!-~]+$/, 'must be printable ASCII without spaces'),
     ),
-  ANALYSIS_RATE_LIMIT_PER_MINUTE: createIntegerSchema(1, 1_000_000_000).default(
-    DEFAULT_RATE_LIMITS.analysesPerMinute,
+  ),
+  HOST: v.optional(v.string(), '127.0.0.1'),
+  PORT: v.optional(createIntegerSchema({min: 0, max: 65_535}), '3000'),
+  TRUST_PROXY: v.pipe(
+    v.optional(v.string(), 'loopback'),
+    v.transform(parseTrustProxy),
+    v.check(
+      isTrustProxy,
+      ({input}) =>
+        `must be a value of the Express setting "trust proxy"; received ${input}`,
+    ),
+  ),
+  ANALYSIS_RATE_LIMIT_PER_MINUTE: v.optional(
+    createIntegerSchema({min: 1, max: 1_000_000_000}),
+    String(DEFAULT_RATE_LIMITS.analysesPerMinute),
   ),
 });
-type Config = yup.InferType<typeof configSchema>;
+type Config = v.InferOutput<typeof configSchema>;
 
 /** Throws an error that names every missing or invalid variable. An empty variable counts as unset. */
 export const parseConfig = (environment: NodeJS.ProcessEnv): Config => {
   const variables = Object.fromEntries(
-    Object.keys(configSchema.fields).map(name => [
-      name,
-      environment[name] || undefined,
-    ]),
+    Object.entries(environment).filter(([, value]) => value),
   );
-  try {
-    return configSchema.validateSync(variables, {abortEarly: false});
-  } catch (error) {
-    throw yup.ValidationError.isError(error)
-      ? new Error(error.errors.join('\n'))
-      : error;
+  const result = v.safeParse(configSchema, variables, {message: 'is required'});
+  if (!result.success) {
+    throw new Error(
+      result.issues
+        .map(issue => `${v.getDotPath(issue)} ${issue.message}`)
+        .join('\n'),
+    );
   }
+  return result.output;
 };

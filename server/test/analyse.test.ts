@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {analysisResultSchema} from '@bhunadi/common/src/api/analysisResult';
 import {LANGUAGES} from '@bhunadi/common/src/languages';
 import {
@@ -20,7 +22,7 @@ test.each(LANGUAGES)(
     const request = createAnalysisRequest({language});
     const {body} = await account.analyseReading(request).expect(200);
 
-    expect(analysisResultSchema.validateSync(body)).toMatchObject({
+    expect(v.parse(analysisResultSchema, body)).toMatchObject({
       id: request.requestId,
       readingId: request.reading.id,
       language,

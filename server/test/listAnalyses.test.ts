@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {analysisPageSchema} from '@bhunadi/common/src/api/analysisPage';
 import {OTHER_EMAIL} from '@bhunadi/server/test/support/apiClient';
 import {createAnalysisRequest} from '@bhunadi/server/test/support/requests';
@@ -15,7 +17,7 @@ const signInWithAnalyses = async analysisCount => {
 };
 
 const getPage = async (account, cursor) =>
-  analysisPageSchema.validateSync((await account.listAnalyses(cursor)).body);
+  v.parse(analysisPageSchema, (await account.listAnalyses(cursor)).body);
 
 const listResults = page => page.items.map(({result}) => result);
 

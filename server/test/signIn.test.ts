@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {sessionSchema} from '@bhunadi/common/src/api/account';
 import {LANGUAGES} from '@bhunadi/common/src/languages';
 import {getTranslator} from '@bhunadi/server/src/translations/translator';
@@ -32,7 +34,7 @@ test.each(LANGUAGES)('a code request mails the code in %s', async language => {
 
 test('the mailed code gives a session', async () => {
   const {body} = await server.submitCode(await receiveCode()).expect(200);
-  expect(sessionSchema.isValidSync(body)).toBe(true);
+  expect(v.is(sessionSchema, body)).toBe(true);
 });
 
 test('the first sign-in creates a farmer named after the local part', async () => {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   profileUpdateSchema,
   sessionRequestSchema,
@@ -16,7 +18,7 @@ test.each([
     code,
     disclaimerAcceptedAt: '2026-07-20T06:00:00Z',
   };
-  expect(sessionRequestSchema.isValidSync(request)).toBe(isValid);
+  expect(v.is(sessionRequestSchema, request)).toBe(isValid);
 });
 
 test.each([
@@ -27,8 +29,8 @@ test.each([
 ])(
   'the validity of a displayName of %d characters is %s',
   (length, isValid) => {
-    expect(
-      profileUpdateSchema.isValidSync({displayName: 'a'.repeat(length)}),
-    ).toBe(isValid);
+    expect(v.is(profileUpdateSchema, {displayName: 'a'.repeat(length)})).toBe(
+      isValid,
+    );
   },
 );

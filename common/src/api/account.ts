@@ -1,9 +1,9 @@
-import type * as yup from 'yup';
+import * as v from 'valibot';
 
 import {
   createEnumSchema,
-  createObjectSchema,
-  nonBlankTextSchema,
+  createNameSchema,
+  nonEmptyStringSchema,
   stringSchema,
   timestampSchema,
 } from '@bhunadi/common/src/api/primitives';
@@ -19,54 +19,46 @@ export type Role = (typeof ROLES)[number];
 
 export const SIGN_IN_CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
 
-export const codeRequestSchema = createObjectSchema({
-  email: stringSchema
-    .required()
-    .test('email', '${path} must be an email address', isEmailAddress),
-  language: createEnumSchema(LANGUAGES).required(),
-})
-  .required()
-  .strict();
-export type CodeRequest = yup.InferType<typeof codeRequestSchema>;
-
-export const sessionRequestSchema = codeRequestSchema.shape({
-  code: stringSchema
-    .required()
-    .matches(
-      SIGN_IN_CODE_PATTERN,
-      `code must have ${SIGN_IN_CODE_LENGTH} digits`,
-    ),
-  disclaimerAcceptedAt: timestampSchema.required(),
+export const codeRequestSchema = v.object({
+  email: v.pipe(
+    stringSchema,
+    v.check(isEmailAddress, 'must be an email address'),
+  ),
+  language: createEnumSchema(LANGUAGES),
 });
-export type SessionRequest = yup.InferType<typeof sessionRequestSchema>;
+export type CodeRequest = v.InferOutput<typeof codeRequestSchema>;
 
-export const profileSchema = createObjectSchema({
-  id: stringSchema.required(),
-  authSubject: stringSchema.required(),
-  displayName: stringSchema.required(),
-  email: stringSchema.required(),
-  role: createEnumSchema(ROLES).required(),
-  language: createEnumSchema(LANGUAGES).required(),
-  disclaimerAcceptedAt: timestampSchema.required(),
-  deletionRequestedAt: timestampSchema.nullable(),
-})
-  .required()
-  .strict();
-export type Profile = yup.InferType<typeof profileSchema>;
+export const sessionRequestSchema = v.object({
+  ...codeRequestSchema.entries,
+  code: v.pipe(
+    stringSchema,
+    v.regex(SIGN_IN_CODE_PATTERN, `must have ${SIGN_IN_CODE_LENGTH} digits`),
+  ),
+  disclaimerAcceptedAt: timestampSchema,
+});
+export type SessionRequest = v.InferOutput<typeof sessionRequestSchema>;
 
-export const sessionSchema = createObjectSchema({
-  token: stringSchema.required(),
-  profile: profileSchema,
-})
-  .required()
-  .strict();
-export type Session = yup.InferType<typeof sessionSchema>;
-
-export const profileUpdateSchema = createObjectSchema({
-  displayName: nonBlankTextSchema.max(DISPLAY_NAME_MAX_LENGTH),
+export const profileSchema = v.object({
+  id: nonEmptyStringSchema,
+  authSubject: nonEmptyStringSchema,
+  displayName: createNameSchema(DISPLAY_NAME_MAX_LENGTH),
+  email: nonEmptyStringSchema,
   role: createEnumSchema(ROLES),
   language: createEnumSchema(LANGUAGES),
-})
-  .required()
-  .strict();
-export type ProfileUpdate = yup.InferType<typeof profileUpdateSchema>;
+  disclaimerAcceptedAt: timestampSchema,
+  deletionRequestedAt: v.nullish(timestampSchema),
+});
+export type Profile = v.InferOutput<typeof profileSchema>;
+
+export const sessionSchema = v.object({
+  token: nonEmptyStringSchema,
+  profile: profileSchema,
+});
+export type Session = v.InferOutput<typeof sessionSchema>;
+
+export const profileUpdateSchema = v.pipe(
+  // v.object accepts an array when every property is optional.
+  v.custom<object>(body => !Array.isArray(body)),
+  v.partial(v.pick(profileSchema, ['displayName', 'role', 'language'])),
+);
+export type ProfileUpdate = v.InferOutput<typeof profileUpdateSchema>;

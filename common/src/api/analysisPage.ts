@@ -1,20 +1,18 @@
-import * as yup from 'yup';
+import * as v from 'valibot';
 
 import {analysisRequestSchema} from '@bhunadi/common/src/api/analysisRequest';
 import {analysisResultSchema} from '@bhunadi/common/src/api/analysisResult';
 
-const analysisSchema = yup
-  .object({request: analysisRequestSchema, result: analysisResultSchema})
-  .required();
-export type Analysis = yup.InferType<typeof analysisSchema>;
+export const analysisSchema = v.object({
+  request: analysisRequestSchema,
+  result: analysisResultSchema,
+});
+export type Analysis = v.InferOutput<typeof analysisSchema>;
 
-export const analysisPageSchema = yup
-  .object({
-    items: yup.array(analysisSchema).required(),
-    nextCursor: yup.string().defined().nullable(),
-    /** The account's analysis count. Only the first page has it. */
-    totalCount: yup.number().integer().min(0).nullable(),
-  })
-  .required()
-  .strict();
-export type AnalysisPage = yup.InferType<typeof analysisPageSchema>;
+export const analysisPageSchema = v.object({
+  items: v.array(analysisSchema),
+  nextCursor: v.nullable(v.string()),
+  /** The account's analysis count. Only the first page has it. */
+  totalCount: v.nullish(v.pipe(v.number(), v.integer(), v.minValue(0))),
+});
+export type AnalysisPage = v.InferOutput<typeof analysisPageSchema>;

@@ -1,10 +1,12 @@
+import * as v from 'valibot';
+
 import {analysisRequestSchema} from '@bhunadi/common/src/api/analysisRequest';
 
 const id = '3f2c1a9e-7b4d-4c58-9a10-5e6f7a8b9c0d';
 const timestamp = '2026-07-20T06:00:00Z';
 
-const validateRequest = ({reading, field}) =>
-  analysisRequestSchema.validateSync({
+const parseRequest = ({reading, field}) =>
+  v.safeParse(analysisRequestSchema, {
     requestId: id,
     language: 'en',
     reading: {
@@ -43,7 +45,7 @@ test.each([
   {field: {lat: 0, lon: 0, areaAcres: 10_000}},
   {field: {soilTest: {testDate: '2026-05-01', ph: null}}},
 ])('a request with %j is valid', overrides => {
-  expect(() => validateRequest(overrides)).not.toThrow();
+  expect(parseRequest(overrides).issues).toBeUndefined();
 });
 
 test.each([
@@ -61,5 +63,5 @@ test.each([
   [{field: {soilTest: {ph: 7}}}, 'field.soilTest.testDate'],
   [{field: {soilTest: {testDate: '2026-05-01', ph: 72}}}, 'field.soilTest.ph'],
 ])('the error for %j names %s', (overrides, expectedPath) => {
-  expect(() => validateRequest(overrides)).toThrow(expectedPath);
+  expect(v.summarize(parseRequest(overrides).issues)).toContain(expectedPath);
 });

@@ -1,13 +1,12 @@
-import type * as yup from 'yup';
+import * as v from 'valibot';
 
 import {
   createEnumSchema,
-  createObjectSchema,
+  createNameSchema,
   createRangeSchema,
+  createTextSchema,
   dateSchema,
-  nonBlankTextSchema,
   numberSchema,
-  textSchema,
   timestampSchema,
   uuidSchema,
 } from '@bhunadi/common/src/api/primitives';
@@ -27,64 +26,72 @@ import {SOIL_TEST_RANGES} from '@bhunadi/common/src/soilTest';
 import {SOIL_TYPES} from '@bhunadi/common/src/soilTypes';
 import {STATE_IDS} from '@bhunadi/common/src/states';
 
-const isCompletePairOrAbsent = (value: OptionalCoordinates): boolean =>
-  (typeof value.lat === 'number') === (typeof value.lon === 'number');
+const coordinateEntries = {
+  lat: v.nullish(createRangeSchema(LATITUDE_RANGE)),
+  lon: v.nullish(createRangeSchema(LONGITUDE_RANGE)),
+};
 
-const locatedSchema = createObjectSchema({
-  lat: createRangeSchema(LATITUDE_RANGE).nullable(),
-  lon: createRangeSchema(LONGITUDE_RANGE).nullable(),
-})
-  .required()
-  .test(
-    'coordinatePair',
-    '${path}.lat and ${path}.lon must both be numbers or both be absent',
-    isCompletePairOrAbsent,
+const createPairCheck = <Value extends OptionalCoordinates>(
+  path: string,
+): v.CheckAction<Value, string> =>
+  v.check(
+    ({lat, lon}) => (typeof lat === 'number') === (typeof lon === 'number'),
+    `must have both ${path}.lat and ${path}.lon, or neither`,
   );
 
-const soilTestSchema = createObjectSchema({
-  testDate: dateSchema.required(),
-  ph: createRangeSchema(SOIL_TEST_RANGES.ph).nullable(),
-  nitrogenKgHa: createRangeSchema(SOIL_TEST_RANGES.nitrogenKgHa).nullable(),
-  phosphorusKgHa: createRangeSchema(SOIL_TEST_RANGES.phosphorusKgHa).nullable(),
-  potassiumKgHa: createRangeSchema(SOIL_TEST_RANGES.potassiumKgHa).nullable(),
-  sulfurMgKg: createRangeSchema(SOIL_TEST_RANGES.sulfurMgKg).nullable(),
-  zincMgKg: createRangeSchema(SOIL_TEST_RANGES.zincMgKg).nullable(),
-  boronMgKg: createRangeSchema(SOIL_TEST_RANGES.boronMgKg).nullable(),
-  ironMgKg: createRangeSchema(SOIL_TEST_RANGES.ironMgKg).nullable(),
-  manganeseMgKg: createRangeSchema(SOIL_TEST_RANGES.manganeseMgKg).nullable(),
-  copperMgKg: createRangeSchema(SOIL_TEST_RANGES.copperMgKg).nullable(),
+const soilTestSchema = v.object({
+  testDate: dateSchema,
+  ph: v.nullish(createRangeSchema(SOIL_TEST_RANGES.ph)),
+  nitrogenKgHa: v.nullish(createRangeSchema(SOIL_TEST_RANGES.nitrogenKgHa)),
+  phosphorusKgHa: v.nullish(createRangeSchema(SOIL_TEST_RANGES.phosphorusKgHa)),
+  potassiumKgHa: v.nullish(createRangeSchema(SOIL_TEST_RANGES.potassiumKgHa)),
+  sulfurMgKg: v.nullish(createRangeSchema(SOIL_TEST_RANGES.sulfurMgKg)),
+  zincMgKg: v.nullish(createRangeSchema(SOIL_TEST_RANGES.zincMgKg)),
+  boronMgKg: v.nullish(createRangeSchema(SOIL_TEST_RANGES.boronMgKg)),
+  ironMgKg: v.nullish(createRangeSchema(SOIL_TEST_RANGES.ironMgKg)),
+  manganeseMgKg: v.nullish(createRangeSchema(SOIL_TEST_RANGES.manganeseMgKg)),
+  copperMgKg: v.nullish(createRangeSchema(SOIL_TEST_RANGES.copperMgKg)),
 });
-export type SoilTest = yup.InferType<typeof soilTestSchema>;
+export type SoilTest = v.InferOutput<typeof soilTestSchema>;
 
-const readingSchema = locatedSchema.shape({
-  id: uuidSchema.required(),
-  moisturePct: createRangeSchema(MEASUREMENT_RANGES.moisturePct).required(),
-  ecDsM: createRangeSchema(MEASUREMENT_RANGES.ecDsM).required(),
-  tempC: createRangeSchema(MEASUREMENT_RANGES.tempC).required(),
-  sampleCount: numberSchema.integer().min(1).required(),
-  capturedAt: timestampSchema.required(),
-  note: textSchema.max(NOTE_MAX_LENGTH).nullable(),
-});
-
-const fieldSchema = locatedSchema.shape({
-  id: uuidSchema.required(),
-  name: nonBlankTextSchema.max(FIELD_NAME_MAX_LENGTH).required(),
-  createdAt: timestampSchema.required(),
-  updatedAt: timestampSchema.required(),
-  crop: textSchema.max(CROP_MAX_LENGTH).nullable(),
-  areaAcres: numberSchema.moreThan(0).max(AREA_MAX_ACRES).nullable(),
-  clientName: textSchema.max(CLIENT_NAME_MAX_LENGTH).nullable(),
-  soilType: createEnumSchema(SOIL_TYPES).nullable(),
-  stateId: createEnumSchema(STATE_IDS).nullable(),
-  soilTest: soilTestSchema.optional().nullable(),
+const readingSchema = v.object({
+  id: uuidSchema,
+  moisturePct: createRangeSchema(MEASUREMENT_RANGES.moisturePct),
+  ecDsM: createRangeSchema(MEASUREMENT_RANGES.ecDsM),
+  tempC: createRangeSchema(MEASUREMENT_RANGES.tempC),
+  sampleCount: v.pipe(
+    numberSchema,
+    v.safeInteger('must be an integer'),
+    v.minValue(1, 'must be at least 1'),
+  ),
+  capturedAt: timestampSchema,
+  ...coordinateEntries,
+  note: v.nullish(createTextSchema(NOTE_MAX_LENGTH)),
 });
 
-export const analysisRequestSchema = createObjectSchema({
-  requestId: uuidSchema.required(),
-  language: createEnumSchema(LANGUAGES).required(),
-  reading: readingSchema,
-  field: fieldSchema,
-})
-  .required()
-  .strict();
-export type AnalysisRequest = yup.InferType<typeof analysisRequestSchema>;
+const areaSchema = v.pipe(
+  createRangeSchema({min: 0, max: AREA_MAX_ACRES}),
+  v.gtValue(0, 'must be greater than 0'),
+);
+
+const fieldSchema = v.object({
+  id: uuidSchema,
+  name: createNameSchema(FIELD_NAME_MAX_LENGTH),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+  ...coordinateEntries,
+  crop: v.nullish(createTextSchema(CROP_MAX_LENGTH)),
+  areaAcres: v.nullish(areaSchema),
+  clientName: v.nullish(createTextSchema(CLIENT_NAME_MAX_LENGTH)),
+  soilType: v.nullish(createEnumSchema(SOIL_TYPES)),
+  stateId: v.nullish(createEnumSchema(STATE_IDS)),
+  soilTest: v.nullish(soilTestSchema),
+});
+
+export const analysisRequestSchema = v.object({
+  requestId: uuidSchema,
+  language: createEnumSchema(LANGUAGES),
+  reading: v.pipe(readingSchema, createPairCheck('reading')),
+  field: v.pipe(fieldSchema, createPairCheck('field')),
+});
+export type AnalysisRequest = v.InferOutput<typeof analysisRequestSchema>;

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {analysisResultSchema} from '@bhunadi/common/src/api/analysisResult';
 import {DISEASES, NUTRIENTS} from '@bhunadi/common/src/diagnosis';
 
@@ -33,7 +35,7 @@ const result = {
 };
 
 const isValidResult = overrides =>
-  analysisResultSchema.isValidSync({...result, ...overrides});
+  v.is(analysisResultSchema, {...result, ...overrides});
 
 test('a complete result is valid', () => {
   expect(isValidResult({})).toBe(true);

@@ -1,9 +1,10 @@
-import * as yup from 'yup';
+import * as v from 'valibot';
 
 import {
   createEnumSchema,
   createRangeSchema,
-  finiteNumberSchema,
+  nonEmptyStringSchema,
+  numberSchema,
   timestampSchema,
   uuidSchema,
 } from '@bhunadi/common/src/api/primitives';
@@ -17,44 +18,44 @@ import {
 import {LANGUAGES} from '@bhunadi/common/src/languages';
 import {MAX_SCORE, RISK_LEVELS} from '@bhunadi/common/src/riskLevel';
 
-const scoreSchema = createRangeSchema({min: 0, max: MAX_SCORE}).required();
+const scoreSchema = createRangeSchema({min: 0, max: MAX_SCORE});
 
-const weatherSchema = yup.object({
-  airTempC: finiteNumberSchema.required(),
-  humidityPct: finiteNumberSchema.required(),
-  rain7dMm: finiteNumberSchema.required(),
-  forecastRain3dMm: finiteNumberSchema.required(),
+const weatherSchema = v.object({
+  airTempC: numberSchema,
+  humidityPct: numberSchema,
+  rain7dMm: numberSchema,
+  forecastRain3dMm: numberSchema,
 });
-export type Weather = yup.InferType<typeof weatherSchema>;
+export type Weather = v.InferOutput<typeof weatherSchema>;
 
-const climateSchema = yup.object({
-  degreeDays30d: finiteNumberSchema.required(),
-  aridityIndex30d: finiteNumberSchema.required(),
+const climateSchema = v.object({
+  degreeDays30d: numberSchema,
+  aridityIndex30d: numberSchema,
 });
-export type Climate = yup.InferType<typeof climateSchema>;
+export type Climate = v.InferOutput<typeof climateSchema>;
 
-const diseaseRiskSchema = yup.object({
-  disease: createEnumSchema(DISEASES).required(),
-  score: scoreSchema.integer(),
-  level: createEnumSchema(RISK_LEVELS).required(),
-  interpretation: yup.string().required(),
+const diseaseRiskSchema = v.object({
+  disease: createEnumSchema(DISEASES),
+  score: v.pipe(scoreSchema, v.integer()),
+  level: createEnumSchema(RISK_LEVELS),
+  interpretation: nonEmptyStringSchema,
 });
-export type DiseaseRisk = yup.InferType<typeof diseaseRiskSchema>;
+export type DiseaseRisk = v.InferOutput<typeof diseaseRiskSchema>;
 
-const nutrientRowSchema = yup.object({
-  nutrient: createEnumSchema(NUTRIENTS).required(),
-  status: createEnumSchema(NUTRIENT_STATUSES).required(),
-  advice: yup.string().required(),
-  dataSource: createEnumSchema(NUTRIENT_DATA_SOURCES).required(),
+const nutrientRowSchema = v.object({
+  nutrient: createEnumSchema(NUTRIENTS),
+  status: createEnumSchema(NUTRIENT_STATUSES),
+  advice: nonEmptyStringSchema,
+  dataSource: createEnumSchema(NUTRIENT_DATA_SOURCES),
 });
-export type NutrientRow = yup.InferType<typeof nutrientRowSchema>;
+export type NutrientRow = v.InferOutput<typeof nutrientRowSchema>;
 
-const irrigationSchema = yup.object({
-  action: createEnumSchema(IRRIGATION_ACTIONS).required(),
-  depthMm: finiteNumberSchema.min(0).defined().nullable(),
-  advice: yup.string().required(),
+const irrigationSchema = v.object({
+  action: createEnumSchema(IRRIGATION_ACTIONS),
+  depthMm: v.nullable(v.pipe(numberSchema, v.minValue(0))),
+  advice: nonEmptyStringSchema,
 });
-export type Irrigation = yup.InferType<typeof irrigationSchema>;
+export type Irrigation = v.InferOutput<typeof irrigationSchema>;
 
 const hasEachValueOnce = (
   values: unknown[],
@@ -63,47 +64,47 @@ const hasEachValueOnce = (
   values.length === expectedValues.length &&
   expectedValues.every(value => values.includes(value));
 
-// yup runs an array's tests before it validates the elements, so a row can be null here.
-const risksSchema = yup
-  .array(diseaseRiskSchema.required())
-  .required()
-  .test('complete', '${path} must have one entry per disease', rows =>
-    hasEachValueOnce(
-      rows.map(row => row?.disease),
-      DISEASES,
-    ),
-  );
+const risksSchema = v.pipe(
+  v.array(diseaseRiskSchema),
+  v.check(
+    rows =>
+      hasEachValueOnce(
+        rows.map(row => row.disease),
+        DISEASES,
+      ),
+    'risks must have one entry per disease',
+  ),
+);
 
-const nutrientsSchema = yup
-  .array(nutrientRowSchema.required())
-  .required()
-  .test('complete', '${path} must have one entry per nutrient', rows =>
-    hasEachValueOnce(
-      rows.map(row => row?.nutrient),
-      NUTRIENTS,
-    ),
-  );
+const nutrientsSchema = v.pipe(
+  v.array(nutrientRowSchema),
+  v.check(
+    rows =>
+      hasEachValueOnce(
+        rows.map(row => row.nutrient),
+        NUTRIENTS,
+      ),
+    'nutrients must have one entry per nutrient',
+  ),
+);
 
-/** Accepts additional properties, so the server can add one without breaking installed apps. */
-export const analysisResultSchema = yup
-  .object({
-    id: uuidSchema.required(),
-    readingId: uuidSchema.required(),
-    language: createEnumSchema(LANGUAGES).required(),
-    createdAt: timestampSchema.required(),
-    modelVersion: yup.string().required(),
-    summary: yup.string().required(),
-    weather: weatherSchema.defined().nullable(),
-    climate: climateSchema.defined().nullable(),
-    risks: risksSchema,
-    nutrients: nutrientsSchema,
-    naClIndex: scoreSchema,
-    naClLevel: createEnumSchema(RISK_LEVELS).required(),
-    naClAdvice: yup.string().required(),
-    eceDsM: finiteNumberSchema.min(0).defined().nullable(),
-    irrigation: irrigationSchema.defined().nullable(),
-    recommendedActions: yup.array(yup.string().required()).max(3).required(),
-  })
-  .required()
-  .strict();
-export type AnalysisResult = yup.InferType<typeof analysisResultSchema>;
+/** Ignores additional properties, so the server can add one without breaking installed apps. */
+export const analysisResultSchema = v.object({
+  id: uuidSchema,
+  readingId: uuidSchema,
+  language: createEnumSchema(LANGUAGES),
+  createdAt: timestampSchema,
+  modelVersion: nonEmptyStringSchema,
+  summary: nonEmptyStringSchema,
+  weather: v.nullable(weatherSchema),
+  climate: v.nullable(climateSchema),
+  risks: risksSchema,
+  nutrients: nutrientsSchema,
+  naClIndex: scoreSchema,
+  naClLevel: createEnumSchema(RISK_LEVELS),
+  naClAdvice: nonEmptyStringSchema,
+  eceDsM: v.nullable(v.pipe(numberSchema, v.minValue(0))),
+  irrigation: v.nullable(irrigationSchema),
+  recommendedActions: v.pipe(v.array(nonEmptyStringSchema), v.maxLength(3)),
+});
+export type AnalysisResult = v.InferOutput<typeof analysisResultSchema>;

@@ -1,12 +1,15 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import {
+  createTextSchema,
   dateSchema,
-  finiteNumberSchema,
-  textSchema,
+  numberSchema,
   timestampSchema,
   uuidSchema,
 } from '@bhunadi/common/src/api/primitives';
+
+const textSchema = createTextSchema(500);
 
 const timestampArbitrary = fc
   .date({
@@ -36,7 +39,7 @@ test.each([
 ])('%s', (_title, schema, arbitrary) => {
   fc.assert(
     fc.property(arbitrary, value => {
-      expect(schema.isValidSync(value)).toBe(true);
+      expect(v.is(schema, value)).toBe(true);
     }),
     {seed: 1},
   );
@@ -51,23 +54,20 @@ test.each([
   '0000-01-01T00:00:00Z',
   '2026-07-20',
 ])('timestampSchema rejects %s', text => {
-  expect(timestampSchema.isValidSync(text)).toBe(false);
+  expect(v.is(timestampSchema, text)).toBe(false);
 });
 
 test.each(['2026-04-31', '2026-13-01', '20-07-2026', ''])(
   'dateSchema rejects %j',
   text => {
-    expect(dateSchema.isValidSync(text)).toBe(false);
+    expect(v.is(dateSchema, text)).toBe(false);
   },
 );
 
 test.each(['\0', '\ud83c', '\udf31\ud83c'])('textSchema rejects %j', text => {
-  expect(textSchema.isValidSync(text)).toBe(false);
+  expect(v.is(textSchema, text)).toBe(false);
 });
 
-test.each([Infinity, -Infinity, NaN])(
-  'finiteNumberSchema rejects %d',
-  value => {
-    expect(finiteNumberSchema.isValidSync(value)).toBe(false);
-  },
-);
+test.each([Infinity, -Infinity, NaN])('numberSchema rejects %d', value => {
+  expect(v.is(numberSchema, value)).toBe(false);
+});

@@ -1,8 +1,7 @@
-import * as yup from 'yup';
+import * as v from 'valibot';
 
-import type {Range} from '@bhunadi/common/src/limits';
+import {isInRange, type Range} from '@bhunadi/common/src/limits';
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const DATE_PATTERN = /^[12]\d{3}-\d{2}-\d{2}$/;
 const UTC_TIME_PATTERN =
   /^T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|\+00:00)$/;
@@ -24,64 +23,45 @@ const isUtcTimestamp = (text: string): boolean =>
 const isStorableText = (text: string): boolean =>
   !text.includes('\0') && !LONE_SURROGATE.test(text);
 
-// yup's default type error prints the value recursively, which overflows the stack on deep nesting.
-const STRING_TYPE_MESSAGE = '${path} must be a string';
-export const stringSchema = yup.string().typeError(STRING_TYPE_MESSAGE);
-export const numberSchema = yup.number().typeError('${path} must be a number');
+export const stringSchema = v.string('must be a string');
 
-export const createObjectSchema = <Shape extends yup.ObjectShape>(
-  shape: Shape,
-): ReturnType<typeof yup.object<yup.AnyObject, Shape>> =>
-  yup.object(shape).typeError('${path} must be an object');
+export const nonEmptyStringSchema = v.pipe(stringSchema, v.nonEmpty());
 
-/** JSON.parse turns 1e999 into Infinity, which yup accepts as a number. */
-export const finiteNumberSchema = numberSchema.test({
-  name: 'finite',
-  message: '${path} must be finite',
-  skipAbsent: true,
-  test: Number.isFinite,
-});
-
-const createStringSchema = (
-  message: string,
-  isValid: (text: string) => boolean,
-): yup.StringSchema =>
-  stringSchema.test({
-    name: 'format',
-    message,
-    skipAbsent: true,
-    test: text => isValid(text ?? ''),
-  });
-
-export const uuidSchema = stringSchema.matches(
-  UUID_PATTERN,
-  '${path} must be a UUID',
+/** JSON.parse turns 1e999 into Infinity. */
+export const numberSchema = v.custom<number>(
+  Number.isFinite,
+  'must be a number',
 );
 
-export const dateSchema = createStringSchema(
-  '${path} must be a calendar date in the form YYYY-MM-DD',
-  isCalendarDate,
+export const uuidSchema = v.pipe(stringSchema, v.uuid('must be a UUID'));
+
+export const dateSchema = v.pipe(
+  stringSchema,
+  v.check(isCalendarDate, 'must be a calendar date in the form YYYY-MM-DD'),
 );
 
-export const timestampSchema = createStringSchema(
-  '${path} must be an ISO 8601 timestamp in UTC',
-  isUtcTimestamp,
+export const timestampSchema = v.pipe(
+  stringSchema,
+  v.check(isUtcTimestamp, 'must be an ISO 8601 timestamp in UTC'),
 );
 
-export const textSchema = createStringSchema(
-  '${path} must not contain NUL or a lone surrogate',
-  isStorableText,
-);
+export const createTextSchema = (maxLength: number): v.GenericSchema<string> =>
+  v.pipe(
+    stringSchema,
+    v.maxLength(maxLength, `must have at most ${maxLength} characters`),
+    v.check(isStorableText, 'must not contain NUL or a lone surrogate'),
+  );
 
-export const nonBlankTextSchema = textSchema.matches(
-  /\S/,
-  '${path} must not be blank',
-);
+export const createNameSchema = (maxLength: number): v.GenericSchema<string> =>
+  v.pipe(createTextSchema(maxLength), v.regex(/\S/, 'must not be blank'));
 
-export const createRangeSchema = ({min, max}: Range): yup.NumberSchema =>
-  numberSchema.min(min).max(max);
+export const createRangeSchema = (range: Range): v.GenericSchema<number> =>
+  v.custom(
+    value => typeof value === 'number' && isInRange(value, range),
+    `must be a number from ${range.min} to ${range.max}`,
+  );
 
 export const createEnumSchema = <Value extends string>(
   values: readonly Value[],
-): yup.StringSchema<Value | undefined> =>
-  yup.string<Value>().typeError(STRING_TYPE_MESSAGE).oneOf(values);
+): v.GenericSchema<Value> =>
+  v.picklist(values, `must be one of ${values.join(', ')}`);

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {analysisPageSchema} from '@bhunadi/common/src/api/analysisPage';
 import {createSampleSeason} from '@bhunadi/dev/server/sampleData/createSampleSeason';
 
@@ -13,7 +15,7 @@ describe.each([
 
   test('passes the schema that the phone applies', () => {
     expect(() =>
-      analysisPageSchema.validateSync({items: analyses, nextCursor: null}),
+      v.parse(analysisPageSchema, {items: analyses, nextCursor: null}),
     ).not.toThrow();
   });
 

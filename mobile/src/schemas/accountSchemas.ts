@@ -6,10 +6,9 @@ import {
   SIGN_IN_CODE_PATTERN,
   type Profile,
 } from '@bhunadi/common/src/api/account';
-import {createEnumSchema} from '@bhunadi/common/src/api/primitives';
 import {isEmailAddress, normalizeEmail} from '@bhunadi/common/src/email';
 import {DISPLAY_NAME_MAX_LENGTH} from '@bhunadi/common/src/limits';
-import {createTextSchema} from '@bhunadi/mobile/src/schemas/inputSchemas';
+import {createTypedTextSchema} from '@bhunadi/mobile/src/schemas/inputSchemas';
 import {normalizeNumericText} from '@bhunadi/mobile/src/schemas/typedNumber';
 
 export const createEmailStepSchema = (
@@ -41,8 +40,8 @@ export const createProfileSchema = (
   t: TFunction,
 ): yup.Schema<Pick<Profile, 'displayName' | 'role'>> =>
   yup.object({
-    displayName: createTextSchema(DISPLAY_NAME_MAX_LENGTH, t).required(
+    displayName: createTypedTextSchema(DISPLAY_NAME_MAX_LENGTH, t).required(
       t('form.nameRequired'),
     ),
-    role: createEnumSchema(ROLES).required(),
+    role: yup.string().oneOf(ROLES).required(),
   });

@@ -1,7 +1,6 @@
 import type {TFunction} from 'i18next';
 import * as yup from 'yup';
 
-import {createEnumSchema} from '@bhunadi/common/src/api/primitives';
 import {
   AREA_MAX_ACRES,
   CLIENT_NAME_MAX_LENGTH,
@@ -15,8 +14,8 @@ import {SOIL_TYPES} from '@bhunadi/common/src/soilTypes';
 import {STATE_IDS} from '@bhunadi/common/src/states';
 import type {FieldInput} from '@bhunadi/mobile/src/model/field/Field';
 import {
-  createNumberSchema,
-  createTextSchema,
+  createTypedNumberSchema,
+  createTypedTextSchema,
   type TypedNumberSchema,
 } from '@bhunadi/mobile/src/schemas/inputSchemas';
 import {formatTypedNumber} from '@bhunadi/mobile/src/schemas/typedNumber';
@@ -45,7 +44,7 @@ const createCoordinateSchema = (
   siblingName: 'lat' | 'lon',
   t: TFunction,
 ): TypedNumberSchema =>
-  createNumberSchema(t)
+  createTypedNumberSchema(t)
     .min(range.min, t('form.outOfRange', range))
     .max(range.max, t('form.outOfRange', range))
     .test(
@@ -57,14 +56,14 @@ const createCoordinateSchema = (
 export const createFieldSchema = (t: TFunction): yup.Schema<FieldInput> => {
   const areaMessage = t('fieldForm.areaOutOfRange', {max: AREA_MAX_ACRES});
   return yup.object({
-    name: createTextSchema(FIELD_NAME_MAX_LENGTH, t).required(
+    name: createTypedTextSchema(FIELD_NAME_MAX_LENGTH, t).required(
       t('form.nameRequired'),
     ),
-    clientName: createTextSchema(CLIENT_NAME_MAX_LENGTH, t),
-    crop: createTextSchema(CROP_MAX_LENGTH, t),
-    soilType: createEnumSchema(SOIL_TYPES).defined().nullable(),
-    stateId: createEnumSchema(STATE_IDS).defined().nullable(),
-    areaAcres: createNumberSchema(t)
+    clientName: createTypedTextSchema(CLIENT_NAME_MAX_LENGTH, t),
+    crop: createTypedTextSchema(CROP_MAX_LENGTH, t),
+    soilType: yup.string().oneOf(SOIL_TYPES).defined().nullable(),
+    stateId: yup.string().oneOf(STATE_IDS).defined().nullable(),
+    areaAcres: createTypedNumberSchema(t)
       .moreThan(0, areaMessage)
       .max(AREA_MAX_ACRES, areaMessage),
     lat: createCoordinateSchema(LATITUDE_RANGE, 'lon', t),

@@ -20,7 +20,7 @@ const cleanTypedText = (typedText: string | null): string | null => {
 };
 
 /** Trims the text. Blank text becomes null. */
-export const createTextSchema = (
+export const createTypedTextSchema = (
   maxLength: number,
   t: TFunction,
 ): yup.StringSchema<string | null, yup.AnyObject, null, 'd'> =>
@@ -33,7 +33,7 @@ export const createTextSchema = (
     .default(null);
 
 /** Converts typed text to a number. Blank text becomes null, never 0. */
-export const createNumberSchema = (t: TFunction): TypedNumberSchema =>
+export const createTypedNumberSchema = (t: TFunction): TypedNumberSchema =>
   yup
     .number()
     .transform((value, original) =>

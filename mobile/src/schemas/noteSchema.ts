@@ -2,9 +2,9 @@ import type {TFunction} from 'i18next';
 import * as yup from 'yup';
 
 import {NOTE_MAX_LENGTH} from '@bhunadi/common/src/limits';
-import {createTextSchema} from '@bhunadi/mobile/src/schemas/inputSchemas';
+import {createTypedTextSchema} from '@bhunadi/mobile/src/schemas/inputSchemas';
 
 export const createNoteSchema = (
   t: TFunction,
 ): yup.Schema<{note: string | null}> =>
-  yup.object({note: createTextSchema(NOTE_MAX_LENGTH, t)});
+  yup.object({note: createTypedTextSchema(NOTE_MAX_LENGTH, t)});

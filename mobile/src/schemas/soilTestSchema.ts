@@ -10,7 +10,7 @@ import {
   type SoilTestParameter,
 } from '@bhunadi/common/src/soilTest';
 import {
-  createNumberSchema,
+  createTypedNumberSchema,
   type TypedNumberSchema,
 } from '@bhunadi/mobile/src/schemas/inputSchemas';
 import {formatTypedNumber} from '@bhunadi/mobile/src/schemas/typedNumber';
@@ -48,15 +48,21 @@ const createParameterSchema = (
   parameter: SoilTestParameter,
   t: TFunction,
 ): TypedNumberSchema =>
-  createNumberSchema(t).test('plausible', (value, {parent, createError}) => {
-    const {min, max} = SOIL_TEST_RANGES[parameter];
-    const range = {min, max: Math.round(max * getMassRatio(parameter, parent))};
-    return (
-      value === null ||
-      isInRange(value, range) ||
-      createError({message: t('soilTest.implausible', range)})
-    );
-  });
+  createTypedNumberSchema(t).test(
+    'plausible',
+    (value, {parent, createError}) => {
+      const {min, max} = SOIL_TEST_RANGES[parameter];
+      const range = {
+        min,
+        max: Math.round(max * getMassRatio(parameter, parent)),
+      };
+      return (
+        value === null ||
+        isInRange(value, range) ||
+        createError({message: t('soilTest.implausible', range)})
+      );
+    },
+  );
 
 export const createSoilCardSchema = (t: TFunction): yup.Schema<SoilCard> =>
   yup

@@ -1,15 +1,12 @@
 import {Router} from 'express';
 import type {Pool} from 'pg';
+import * as v from 'valibot';
 
 import {
   analysisRequestSchema,
   type AnalysisRequest,
 } from '@bhunadi/common/src/api/analysisRequest';
-import {
-  createObjectSchema,
-  stringSchema,
-  uuidSchema,
-} from '@bhunadi/common/src/api/primitives';
+import {stringSchema, uuidSchema} from '@bhunadi/common/src/api/primitives';
 import {
   countAnalyses,
   deleteReading,
@@ -32,16 +29,16 @@ import type {WeatherService} from '@bhunadi/server/src/weather/weatherService';
 /** Empty, or an integer that fits PostgreSQL's bigint. */
 const CURSOR_PATTERN = /^\d{0,18}$/;
 
-const pageQuerySchema = createObjectSchema({
-  cursor: stringSchema.matches(
-    CURSOR_PATTERN,
-    'cursor must be empty or the nextCursor of a page',
+const pageQuerySchema = v.object({
+  cursor: v.optional(
+    v.pipe(
+      stringSchema,
+      v.regex(CURSOR_PATTERN, 'must be empty or the nextCursor of a page'),
+    ),
   ),
-}).strict();
+});
 
-const readingPathSchema = createObjectSchema({
-  id: uuidSchema.required(),
-}).strict();
+const readingPathSchema = v.object({id: uuidSchema});
 
 export const createAnalysisRouter = (
   pool: Pool,

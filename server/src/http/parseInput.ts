@@ -1,6 +1,6 @@
 import {inspect} from 'node:util';
 
-import {ObjectSchema, ValidationError, type AnyObject, type Schema} from 'yup';
+import * as v from 'valibot';
 
 import {ApiError} from '@bhunadi/server/src/http/apiError';
 
@@ -13,40 +13,24 @@ export const formatValue = (value: unknown): string => {
     : text;
 };
 
-const formatValidationError = ({message, params}: ValidationError): string =>
-  // yup calls the root value "this".
-  `${message.replace(/^this /, 'body ')}; received ${formatValue(params?.value)}`;
-
-// yup's stripUnknown needs a cast, which throws on a property named "constructor".
-const omitUnknownProperties = (
-  schema: unknown,
-  value: AnyObject,
-): AnyObject => {
-  if (!(schema instanceof ObjectSchema) || value === null) {
-    return value;
-  }
-  const knownProperties: AnyObject = {};
-  for (const name of Object.keys(value)) {
-    if (Object.hasOwn(schema.fields, name)) {
-      knownProperties[name] = omitUnknownProperties(
-        schema.fields[name],
-        value[name],
-      );
-    }
-  }
-  return knownProperties;
+const formatIssue = (issue: v.BaseIssue<unknown>): string => {
+  const path = v.getDotPath(issue) ?? 'body';
+  return issue.input === undefined
+    ? `${path} is required`
+    : `${path} ${issue.message}; received ${formatValue(issue.input)}`;
 };
 
-/** Returns the properties that a strict schema declares, or throws a 400 that names the parameter and its value. */
-export const parseInput = <Input extends AnyObject>(
-  schema: Schema<Input>,
+/** Only the object schemas have no message of their own. */
+const PARSE_CONFIG = {abortEarly: true, message: 'must be an object'};
+
+/** Returns the properties that `schema` declares, or throws a 400 that names the parameter and its value. */
+export const parseInput = <Output>(
+  schema: v.GenericSchema<unknown, Output>,
   input: unknown,
-): Input => {
-  try {
-    return omitUnknownProperties(schema, schema.validateSync(input)) as Input;
-  } catch (error) {
-    throw ValidationError.isError(error)
-      ? new ApiError('invalidRequest', formatValidationError(error))
-      : error;
+): Output => {
+  const result = v.safeParse(schema, input, PARSE_CONFIG);
+  if (!result.success) {
+    throw new ApiError('invalidRequest', formatIssue(result.issues[0]));
   }
+  return result.output;
 };

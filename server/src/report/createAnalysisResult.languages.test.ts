@@ -1,5 +1,7 @@
 import {gzipSync} from 'node:zlib';
 
+import * as v from 'valibot';
+
 import {analysisResultSchema} from '@bhunadi/common/src/api/analysisResult';
 import {LANGUAGES} from '@bhunadi/common/src/languages';
 import {assertForAllScenarios} from '@bhunadi/server/src/engine/test/scenarioArbitrary';
@@ -59,7 +61,7 @@ describe.each(LANGUAGES)('in language %s', language => {
   test('a result satisfies the schema', () => {
     assertInLanguage(scenario => {
       expect(() =>
-        analysisResultSchema.validateSync(analyseScenario(scenario)),
+        v.parse(analysisResultSchema, analyseScenario(scenario)),
       ).not.toThrow();
     });
   });

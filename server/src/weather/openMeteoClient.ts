@@ -1,5 +1,6 @@
-import * as yup from 'yup';
+import * as v from 'valibot';
 
+import {numberSchema} from '@bhunadi/common/src/api/primitives';
 import {DAY_MS, formatUtcDate} from '@bhunadi/server/src/weather/time';
 import {
   WeatherResponseError,
@@ -28,39 +29,31 @@ const MAX_RETRY_AFTER_SECONDS = 24 * 60 * 60;
 const HOURLY_VARIABLES =
   'temperature_2m,relative_humidity_2m,precipitation,et0_fao_evapotranspiration';
 
-// readNumber checks the 3,000 elements, which would block the event loop in yup.
-const seriesSchema = yup.array().required();
+/** A value that is not a finite number counts as missing. */
+const seriesSchema = v.array(v.fallback(v.nullable(numberSchema), null));
 
-const responseSchema = yup
-  .object({
-    utc_offset_seconds: yup.number().oneOf([0]),
-    hourly: yup
-      .object({
-        time: seriesSchema,
-        temperature_2m: seriesSchema,
-        relative_humidity_2m: seriesSchema,
-        precipitation: seriesSchema,
-        et0_fao_evapotranspiration: seriesSchema,
-      })
-      .required(),
-  })
-  .required()
-  .strict();
-
-const readNumber = (value: unknown): number | null =>
-  typeof value === 'number' && Number.isFinite(value) ? value : null;
+const responseSchema = v.object({
+  utc_offset_seconds: v.optional(v.literal(0)),
+  hourly: v.object({
+    time: v.array(v.string()),
+    temperature_2m: seriesSchema,
+    relative_humidity_2m: seriesSchema,
+    precipitation: seriesSchema,
+    et0_fao_evapotranspiration: seriesSchema,
+  }),
+});
 
 const parseHourlyWeather = (body: unknown): HourlyWeather => {
-  const {hourly} = responseSchema.validateSync(body);
+  const {hourly} = v.parse(responseSchema, body);
   return new Map(
     hourly.time.map((time, index) => [
       // Without the Z, Date.parse would use the server's time zone.
       Date.parse(`${time}Z`),
       {
-        airTempC: readNumber(hourly.temperature_2m[index]),
-        humidityPct: readNumber(hourly.relative_humidity_2m[index]),
-        rainMm: readNumber(hourly.precipitation[index]),
-        et0Mm: readNumber(hourly.et0_fao_evapotranspiration[index]),
+        airTempC: hourly.temperature_2m[index] ?? null,
+        humidityPct: hourly.relative_humidity_2m[index] ?? null,
+        rainMm: hourly.precipitation[index] ?? null,
+        et0Mm: hourly.et0_fao_evapotranspiration[index] ?? null,
       },
     ]),
   );

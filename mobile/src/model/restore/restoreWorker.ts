@@ -1,8 +1,8 @@
-import * as yup from 'yup';
+import * as v from 'valibot';
 
 import {
   analysisPageSchema,
-  type Analysis,
+  analysisSchema,
 } from '@bhunadi/common/src/api/analysisPage';
 import {sendAuthorized} from '@bhunadi/mobile/src/model/account/session';
 import {
@@ -32,12 +32,10 @@ import {AppError} from '@bhunadi/mobile/src/services/AppError';
 import type {AppDispatch} from '@bhunadi/mobile/src/store/createStore';
 
 /** Items are validated one at a time, so that an incomplete result does not block the others. */
-const pageSchema = analysisPageSchema
-  .omit(['items'])
-  .shape({items: yup.array().required()});
-
-const isAnalysis = (item: unknown): item is Analysis =>
-  analysisPageSchema.isValidSync({items: [item], nextCursor: null});
+const pageSchema = v.object({
+  ...analysisPageSchema.entries,
+  items: v.array(v.unknown()),
+});
 
 /** Resolves to the checkpoint after the page, whose cursor is null if that page was the last. */
 const restorePage =
@@ -57,7 +55,7 @@ const restorePage =
     const page = parseResponse(pageSchema, body, 'serverError');
     // Each item has its own transaction, so a capture waits for at most one.
     for (const item of page.items) {
-      if (isAnalysis(item)) {
+      if (v.is(analysisSchema, item)) {
         await restoreAnalysis(database, item);
       }
     }

@@ -1,6 +1,7 @@
 import {Router, urlencoded, type Request, type RequestHandler} from 'express';
 import type {Pool} from 'pg';
 import type {Logger} from 'pino';
+import * as v from 'valibot';
 
 import {sessionRequestSchema} from '@bhunadi/common/src/api/account';
 import {normalizeEmail} from '@bhunadi/common/src/email';
@@ -25,8 +26,8 @@ import {
 } from '@bhunadi/server/src/http/errorHandler';
 import {parseInput} from '@bhunadi/server/src/http/parseInput';
 
-const emailFormSchema = sessionRequestSchema.pick(['email']);
-const codeFormSchema = sessionRequestSchema.pick(['email', 'code']);
+const emailFormSchema = v.pick(sessionRequestSchema, ['email']);
+const codeFormSchema = v.pick(sessionRequestSchema, ['email', 'code']);
 
 const getLanguage = (request: Request): Language =>
   [request.query.language, request.acceptsLanguages(...LANGUAGES)].find(
