@@ -12,8 +12,8 @@ const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 
 const isCalendarDate = (text: string): boolean =>
   DATE_PATTERN.test(text) &&
-  // Date moves 30 February to March, and toJSON returns null for month 13.
-  new Date(text).toJSON() === `${text}T00:00:00.000Z`;
+  // Date moves 30 February to March, and is invalid for month 13.
+  new Date(text).getUTCDate() === Number(text.slice(-2));
 
 const isUtcTimestamp = (text: string): boolean =>
   isCalendarDate(text.slice(0, DATE_LENGTH)) &&
