@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 
 import {openLiveCapture} from '@bhunadi/mobile/test/app/openScreen';
 import {services} from '@bhunadi/mobile/test/app/renderApp';
@@ -45,6 +46,14 @@ describe('samples', () => {
     await advanceTime(5_000);
 
     expect(getCard('Salts (EC)').getByText('Stable')).toBeOnTheScreen();
+  });
+
+  test('a unit has no line height, which Android would apply to its value', async () => {
+    await openWithFiveSamples();
+
+    const {style} = getCard('Moisture').getByText('%').props;
+
+    expect(StyleSheet.flatten(style).lineHeight).toBeUndefined();
   });
 
   test('malformed lines show "Weak connection"', async () => {

@@ -43,7 +43,7 @@ export const ValueTile = ({name}: Props): ReactNode => {
       }>
       <Text variant="display" style={styles.value}>
         {value === null ? '–' : formatMeasurementValue(name, value)}{' '}
-        <Text variant="title" color={colors.secondaryText}>
+        <Text variant="title" color={colors.secondaryText} style={styles.unit}>
           {MEASUREMENT_UNITS[name]}
         </Text>
       </Text>
@@ -54,4 +54,6 @@ export const ValueTile = ({name}: Props): ReactNode => {
 const styles = StyleSheet.create({
   // Digits need less than the line height, and all three tiles must fit on a small screen.
   value: {marginVertical: -spacing.sm - spacing.xs},
+  // Android applies the last line height in a line to all of it, which would clip the digits.
+  unit: {lineHeight: undefined},
 });
