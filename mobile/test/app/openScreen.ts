@@ -1,4 +1,8 @@
-import {renderSignedInApp, services} from '@bhunadi/mobile/test/app/renderApp';
+import {
+  renderApp,
+  renderSignedInApp,
+  services,
+} from '@bhunadi/mobile/test/app/renderApp';
 import {insertAnalysedReading} from '@bhunadi/mobile/test/app/storedRecords';
 import {
   enterText,
@@ -16,6 +20,11 @@ import {
 
 // Each open function stores the records that its screen needs, starts the app and navigates there.
 // `field`, `reading` and `diagnosis` override properties of those records.
+
+export const openSignIn = async () => {
+  await renderApp();
+  await tapControl('Continue');
+};
 
 export const openFieldForm = async (profile = TEST_PROFILE) => {
   await renderSignedInApp(profile);

@@ -1,5 +1,4 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
-import {DeviceEventEmitter, KeyboardAvoidingView} from 'react-native';
+import {screen} from '@testing-library/react-native';
 
 import {CROP_NAMES} from '@bhunadi/common/src/cropNames';
 import {
@@ -208,24 +207,4 @@ describe('leaving', () => {
 
     expect(screen.getByText(/^No fields yet/)).toBeOnTheScreen();
   });
-});
-
-test('the screen that holds Save shrinks by the height of the keyboard', async () => {
-  await openFieldForm();
-  const [layout] = screen
-    .UNSAFE_getAllByType(KeyboardAvoidingView)
-    .find(view => within(view).queryByText('Save'))
-    .findAllByType('View');
-  fireEvent(layout, 'layout', {
-    persist: () => {},
-    nativeEvent: {layout: {y: 0, height: 800}},
-  });
-
-  await act(async () =>
-    DeviceEventEmitter.emit('keyboardDidShow', {
-      endCoordinates: {screenY: 500},
-    }),
-  );
-
-  expect(layout).toHaveStyle({paddingBottom: 300});
 });

@@ -3,11 +3,11 @@ import {screen} from '@testing-library/react-native';
 import {AppError} from '@bhunadi/mobile/src/services/AppError';
 import {
   openReading,
+  openSignIn,
   requestCode,
   signIn,
 } from '@bhunadi/mobile/test/app/openScreen';
 import {
-  renderApp,
   renderSignedInApp,
   restartApp,
   services,
@@ -24,11 +24,6 @@ import {
   tapControls,
 } from '@bhunadi/mobile/test/app/userActions';
 import {TEST_PROFILE} from '@bhunadi/mobile/test/fixtures/profile';
-
-const openSignIn = async () => {
-  await renderApp();
-  await tapControl('Continue');
-};
 
 test('an email address and its code lead to Fields', async () => {
   await openSignIn();

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
+import {Modal, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {KeyboardInsetView} from '@bhunadi/mobile/src/components/layout/KeyboardInsetView';
 import {TitleBar} from '@bhunadi/mobile/src/components/layout/TitleBar';
 import {colors} from '@bhunadi/mobile/src/theme';
 
@@ -20,11 +21,10 @@ export const FullScreenDialog = ({
       navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.dialog}>
+      <KeyboardInsetView bottomInset={insets.bottom} style={styles.dialog}>
         <TitleBar title={title} onBack={onClose} />
         {children}
-        <View style={{height: insets.bottom}} />
-      </KeyboardAvoidingView>
+      </KeyboardInsetView>
     </Modal>
   );
 };

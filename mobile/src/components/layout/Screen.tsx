@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {KeyboardInsetView} from '@bhunadi/mobile/src/components/layout/KeyboardInsetView';
 import {NoticeStrip} from '@bhunadi/mobile/src/components/layout/NoticeStrip';
 import {TitleBar} from '@bhunadi/mobile/src/components/layout/TitleBar';
 import {useAppSelector} from '@bhunadi/mobile/src/store/hooks';
@@ -40,16 +41,14 @@ export const Screen = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const bottomInset = isTab ? 0 : insets.bottom;
   // The network is monitored only while an account is signed in.
   const isOffline = useAppSelector(
     state => state.account.profile !== null && state.analysisQueue.isOffline,
   );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+    <KeyboardInsetView
+      bottomInset={isTab ? 0 : insets.bottom}
       style={[
         styles.screen,
         {paddingLeft: insets.left, paddingRight: insets.right},
@@ -85,8 +84,7 @@ export const Screen = ({
       {footer && (
         <View style={[styles.footer, isTab && styles.tabFooter]}>{footer}</View>
       )}
-      <View style={{height: bottomInset}} />
-    </KeyboardAvoidingView>
+    </KeyboardInsetView>
   );
 };
 
