@@ -5,6 +5,7 @@ import {Button} from '@bhunadi/mobile/src/components/Button';
 import {Icon, type IconName} from '@bhunadi/mobile/src/components/Icon';
 import {Column} from '@bhunadi/mobile/src/components/layout/Column';
 import {Row} from '@bhunadi/mobile/src/components/layout/Row';
+import {LIVE_REGION_PROPS} from '@bhunadi/mobile/src/components/liveRegion';
 import {Text} from '@bhunadi/mobile/src/components/Text';
 import {radii, spacing, tones, type Tone} from '@bhunadi/mobile/src/theme';
 
@@ -29,7 +30,7 @@ export const Banner = ({
 
   return (
     <View
-      aria-live="polite"
+      {...LIVE_REGION_PROPS}
       style={[styles.banner, {backgroundColor: background}]}>
       <Row align="flex-start">
         <Icon name={icon} color={foreground} />

@@ -41,7 +41,9 @@ export const QueryPlaceholder = ({query, emptyState}: Props): ReactNode => {
     <ActivityIndicator
       size="large"
       color={colors.primary}
-      aria-label={t('general.loading')}
+      accessible
+      // Unlike View, ActivityIndicator does not convert aria-label for Android.
+      accessibilityLabel={t('general.loading')}
       style={styles.spinner}
     />
   );

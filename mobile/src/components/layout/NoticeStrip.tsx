@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 
 import {Icon, type IconName} from '@bhunadi/mobile/src/components/Icon';
 import {Row} from '@bhunadi/mobile/src/components/layout/Row';
+import {LIVE_REGION_PROPS} from '@bhunadi/mobile/src/components/liveRegion';
 import {Text} from '@bhunadi/mobile/src/components/Text';
 import {
   FIXED_TEXT_MAX_SCALE,
@@ -16,7 +17,7 @@ type Props = {tone: Tone; icon: IconName; message: string};
 /** A full-width notice outside the scrolling content. */
 export const NoticeStrip = ({tone, icon, message}: Props): ReactNode => (
   <Row
-    aria-live="polite"
+    {...LIVE_REGION_PROPS}
     style={[styles.strip, {backgroundColor: tones[tone].background}]}>
     <Icon name={icon} size={20} color={tones[tone].foreground} />
     <Text

@@ -5,6 +5,7 @@ import {ConnectionBadge} from '@bhunadi/mobile/src/components/badges/ConnectionB
 import {Banner} from '@bhunadi/mobile/src/components/Banner';
 import {Button} from '@bhunadi/mobile/src/components/Button';
 import {Card} from '@bhunadi/mobile/src/components/Card';
+import {LIVE_REGION_PROPS} from '@bhunadi/mobile/src/components/liveRegion';
 import {ProgressBar} from '@bhunadi/mobile/src/components/ProgressBar';
 import {Text} from '@bhunadi/mobile/src/components/Text';
 import {
@@ -31,7 +32,7 @@ export const ConnectionCard = (): ReactNode => {
     <Card
       title={selectedDevice.name}
       badge={<ConnectionBadge />}
-      aria-live="polite">
+      {...LIVE_REGION_PROPS}>
       {connectionStatus === 'connecting' && (
         <ProgressBar tone="info" label={t('device.statuses.connecting')} />
       )}
