@@ -97,6 +97,25 @@ describe('trends', () => {
     expect((third - second) / (second - first)).toBeCloseTo(9);
   });
 
+  test.each([
+    ['2026-06-01', ['1 Jun 2026']],
+    ['2026-06-11', ['1 Jun 2026', '11 Jun 2026']],
+  ])(
+    'a time axis from 2026-06-01 to %s has the native text %j',
+    async (endDate, expectedLabels) => {
+      await insertReadingOn('2026-06-01');
+      await insertReadingOn(endDate);
+
+      await openTrends();
+
+      expect(
+        within(getChart())
+          .getAllByText(/2026/)
+          .map(text => text.props.children),
+      ).toEqual(expectedLabels);
+    },
+  );
+
   test('only the moisture chart has the adequate band', async () => {
     await insertReadingOn('2026-06-01');
     await openTrends();

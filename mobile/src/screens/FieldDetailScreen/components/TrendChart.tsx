@@ -10,7 +10,8 @@ import {
   createTimeScale,
   createValueScale,
 } from '@bhunadi/mobile/src/screens/FieldDetailScreen/chartScales';
-import {ChartAxes} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/ChartAxes';
+import {TimeAxis} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/TimeAxis';
+import {ValueAxis} from '@bhunadi/mobile/src/screens/FieldDetailScreen/components/ValueAxis';
 import {
   describeSeries,
   type SeriesPoint,
@@ -18,8 +19,8 @@ import {
 } from '@bhunadi/mobile/src/screens/FieldDetailScreen/trendSeries';
 import {colors} from '@bhunadi/mobile/src/theme';
 
-const CHART_HEIGHT = 190;
-const MARGIN = {top: 12, right: 8, bottom: 30, left: 36};
+const CHART_HEIGHT = 168;
+const MARGIN = {top: 12, right: 8, bottom: 8, left: 36};
 /** Markers would overlap on a longer series. */
 const MAX_MARKER_COUNT = 40;
 
@@ -67,7 +68,7 @@ export const TrendChart = ({
             fill={colors.chartBand}
           />
         )}
-        <ChartAxes timeScale={timeScale} valueScale={valueScale} />
+        <ValueAxis timeScale={timeScale} valueScale={valueScale} />
         {seriesList.map(({label, points, color, dashPattern}) => (
           <G key={label}>
             <Polyline
@@ -92,6 +93,7 @@ export const TrendChart = ({
           </G>
         ))}
       </Svg>
+      <TimeAxis timeScale={timeScale} margin={MARGIN} />
     </View>
   );
 };
