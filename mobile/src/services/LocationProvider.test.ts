@@ -46,6 +46,15 @@ test('waits for a precise fix after an imprecise one', async () => {
   expect(result).toMatchObject({coordinates: {lat: 18}});
 });
 
+test("uses the second fix when the phone's clock is 5 min ahead", async () => {
+  const result = await getPosition([
+    {latitude: 19, ageMs: 301_000},
+    {latitude: 18, ageMs: 300_000},
+  ]);
+
+  expect(result).toMatchObject({coordinates: {lat: 18}});
+});
+
 test.each([
   ['no fix', []],
   ['only an imprecise fix', [{accuracy: 51}]],

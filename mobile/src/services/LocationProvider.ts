@@ -19,13 +19,19 @@ const FIX_TIMEOUT_MS = 30_000;
 const MAX_FIX_AGE_MS = 30_000;
 const MAX_FIX_ERROR_METERS = 50;
 
-const isFreshAndPrecise = ({
-  timestamp,
-  coords,
-}: Location.LocationObject): boolean =>
-  Date.now() - timestamp <= MAX_FIX_AGE_MS &&
-  coords.accuracy !== null &&
-  coords.accuracy <= MAX_FIX_ERROR_METERS;
+/**
+ * The phone's clock can be ahead of the satellite time in `timestamp`. Only the first
+ * fix of a watch can come from a cache, so a later one is fresh regardless of the clock.
+ */
+const isFresh = (
+  fix: Location.LocationObject,
+  firstFix: Location.LocationObject,
+): boolean =>
+  fix.timestamp > firstFix.timestamp ||
+  Date.now() - fix.timestamp <= MAX_FIX_AGE_MS;
+
+const isPrecise = ({coords}: Location.LocationObject): boolean =>
+  coords.accuracy !== null && coords.accuracy <= MAX_FIX_ERROR_METERS;
 
 // getCurrentPositionAsync cannot be cancelled, and returns the first fix even if it is imprecise.
 const waitForFix = async (): Promise<PositionResult> => {
@@ -33,6 +39,7 @@ const waitForFix = async (): Promise<PositionResult> => {
   const positionPromise = new Promise<PositionResult>(resolve => {
     resolvePosition = resolve;
   });
+  let firstFix: Location.LocationObject | undefined;
   const subscription = await Location.watchPositionAsync(
     {
       accuracy: Location.Accuracy.Highest,
@@ -41,7 +48,8 @@ const waitForFix = async (): Promise<PositionResult> => {
       mayShowUserSettingsDialog: false,
     },
     fix => {
-      if (isFreshAndPrecise(fix)) {
+      firstFix ??= fix;
+      if (isFresh(fix, firstFix) && isPrecise(fix)) {
         const {latitude: lat, longitude: lon} = fix.coords;
         resolvePosition({status: 'found', coordinates: {lat, lon}});
       }
