@@ -62,6 +62,12 @@ test.each([
     '"a\\ud800"',
     "must not contain NUL or a lone surrogate; received 'a\\ud800'",
   ],
+  [
+    'field.lat',
+    'null',
+    'must be a number if and only if field.lon is; received null',
+  ],
+  ['field.soilTest', '[]', 'must be an object; received []'],
   ['field', '7', 'must be an object; received 7'],
   ['reading', 'null', 'must be an object; received null'],
 ])(
@@ -78,8 +84,13 @@ test.each([
 test('a long rejected value is truncated', async () => {
   await analyseWithJson('reading.note', `"${'a'.repeat(20_000)}"`).expect(
     400,
-    /received 'a{79}\.\.\."/,
+    /received 'a{80}'\.\.\. 19920 more characters"/,
   );
+});
+
+test('truncation leaves no lone surrogate in the message', async () => {
+  const {body} = await analyseWithJson('field.name', `"${'🌱'.repeat(60)}"`);
+  expect(body.error.message.isWellFormed()).toBe(true);
 });
 
 test.each([

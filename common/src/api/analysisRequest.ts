@@ -36,7 +36,7 @@ const createPairCheck = <Value extends OptionalCoordinates>(
 ): v.CheckAction<Value, string> =>
   v.check(
     ({lat, lon}) => (typeof lat === 'number') === (typeof lon === 'number'),
-    `must have both ${path}.lat and ${path}.lon, or neither`,
+    `must be a number if and only if ${path}.lon is`,
   );
 
 const soilTestSchema = v.object({
@@ -91,7 +91,10 @@ const fieldSchema = v.object({
 export const analysisRequestSchema = v.object({
   requestId: uuidSchema,
   language: createEnumSchema(LANGUAGES),
-  reading: v.pipe(readingSchema, createPairCheck('reading')),
-  field: v.pipe(fieldSchema, createPairCheck('field')),
+  reading: v.pipe(
+    readingSchema,
+    v.forward(createPairCheck('reading'), ['lat']),
+  ),
+  field: v.pipe(fieldSchema, v.forward(createPairCheck('field'), ['lat'])),
 });
 export type AnalysisRequest = v.InferOutput<typeof analysisRequestSchema>;
