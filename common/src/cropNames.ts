@@ -7,7 +7,7 @@ import mr from '@bhunadi/common/src/cropNames/mr.json';
 import pa from '@bhunadi/common/src/cropNames/pa.json';
 import ta from '@bhunadi/common/src/cropNames/ta.json';
 import te from '@bhunadi/common/src/cropNames/te.json';
-import {CROP_IDS, type CropId} from '@bhunadi/common/src/crops';
+import {CROP_IDS, isCropId, type CropId} from '@bhunadi/common/src/crops';
 import {normalizeSearchText} from '@bhunadi/common/src/searchText';
 
 /** The first name of each crop is displayed; the others are accepted as input. */
@@ -25,5 +25,9 @@ const cropIdsByName = new Map(
 );
 
 /** Resolves a crop id, or a crop name in any supported language. Returns null for other text. */
-export const resolveCropId = (crop: string | null | undefined): CropId | null =>
-  cropIdsByName.get(normalizeSearchText(crop ?? '')) ?? null;
+export const resolveCropId = (
+  crop: string | null | undefined,
+): CropId | null =>
+  isCropId(crop)
+    ? crop
+    : (cropIdsByName.get(normalizeSearchText(crop ?? '')) ?? null);

@@ -9,7 +9,7 @@ export const SOIL_TYPES = [
 export type SoilType = (typeof SOIL_TYPES)[number];
 
 /** Water content in % by volume. */
-export type SoilWaterLimits = {
+type SoilWaterLimits = {
   wiltingPointPct: number;
   fieldCapacityPct: number;
   saturationPct: number;

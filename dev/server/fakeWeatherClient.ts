@@ -5,7 +5,7 @@ import {
 } from '@bhunadi/common/src/coordinates';
 import {roundToDecimals} from '@bhunadi/common/src/rounding';
 import {getNoise} from '@bhunadi/dev/server/noise';
-import {DAY_MS, HOUR_MS, HOURS_PER_DAY} from '@bhunadi/server/src/weather/time';
+import {DAY_MS, HOUR_MS, HOURS_PER_DAY} from '@bhunadi/server/src/time';
 import type {
   HourlyWeather,
   WeatherClient,

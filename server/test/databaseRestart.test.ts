@@ -3,9 +3,9 @@ import {expectApiError} from '@bhunadi/server/test/support/apiClient';
 import {startDatabaseProxy} from '@bhunadi/server/test/support/databaseProxy';
 import {
   beginTransaction,
-  setUpTestServer,
   waitForBlockedQueries,
-} from '@bhunadi/server/test/support/testServer';
+} from '@bhunadi/server/test/support/databaseQueries';
+import {setUpTestServer} from '@bhunadi/server/test/support/testServer';
 
 const server = setUpTestServer();
 let proxy, proxiedPool, instance, account;

@@ -4,13 +4,13 @@ import {
   OTHER_EMAIL,
   sendConcurrently,
 } from '@bhunadi/server/test/support/apiClient';
-import {createAnalysisRequest} from '@bhunadi/server/test/support/requests';
 import {
   beginTransaction,
   dumpDatabase,
-  setUpTestServer,
   waitForBlockedQueries,
-} from '@bhunadi/server/test/support/testServer';
+} from '@bhunadi/server/test/support/databaseQueries';
+import {createAnalysisRequest} from '@bhunadi/server/test/support/requests';
+import {setUpTestServer} from '@bhunadi/server/test/support/testServer';
 
 const server = setUpTestServer();
 

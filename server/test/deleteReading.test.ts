@@ -1,10 +1,10 @@
 import {OTHER_EMAIL} from '@bhunadi/server/test/support/apiClient';
-import {createAnalysisRequest} from '@bhunadi/server/test/support/requests';
 import {
   beginTransaction,
-  setUpTestServer,
   waitForBlockedQueries,
-} from '@bhunadi/server/test/support/testServer';
+} from '@bhunadi/server/test/support/databaseQueries';
+import {createAnalysisRequest} from '@bhunadi/server/test/support/requests';
+import {setUpTestServer} from '@bhunadi/server/test/support/testServer';
 
 const server = setUpTestServer();
 const request = createAnalysisRequest();
@@ -44,7 +44,7 @@ test("an account cannot delete another's reading", async () => {
   expect(await listReadingIds(account)).toEqual([reading.id]);
 });
 
-test('a deletion that overtakes a slow analysis wins', async () => {
+test('an analysis is not stored if its reading is deleted while it runs', async () => {
   const account = await server.signIn();
   server.fetchHourlyWeather.mockImplementation(async () => {
     await account.deleteReading(reading.id);

@@ -72,13 +72,18 @@ test('the email says that its code deletes the account', async () => {
   expect(server.mails[0].subject).toContain('delete your BhuNadi account');
 });
 
-test('a wrong code shows an error and deletes nothing', async () => {
-  const account = await server.signIn();
+test('a wrong code shows the form with an error', async () => {
   await submitEmail();
   await confirmDeletion(getWrongCode(server.getLatestCode())).expect(
     400,
     /That code is wrong/,
   );
+});
+
+test('a wrong code deletes nothing', async () => {
+  const account = await server.signIn();
+  await submitEmail();
+  await confirmDeletion(getWrongCode(server.getLatestCode()));
 
   await account.listAnalyses().expect(200);
 });

@@ -56,7 +56,7 @@ test('a full last page has no nextCursor', async () => {
   expect((await getPage(account)).nextCursor).toBeNull();
 });
 
-test("a cursor survives the deletion of its page's last item", async () => {
+test("a cursor stays valid after the deletion of its page's last item", async () => {
   const {account, results} = await signInWithAnalyses(51);
   const {nextCursor} = await getPage(account);
   await account.deleteReading(results[49].readingId);

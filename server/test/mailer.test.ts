@@ -57,9 +57,14 @@ test('a wrong SMTP password gives mailUnavailable', async () => {
   );
 });
 
-test('an SMTP failure is logged with its response code and without the address', async () => {
+test('an SMTP failure is logged with its response code', async () => {
   await requestCode(REJECTED_EMAIL);
 
   expect(server.logLines.join('')).toContain('"responseCode":550');
+});
+
+test('an SMTP failure is logged without the email address', async () => {
+  await requestCode(REJECTED_EMAIL);
+
   expect(server.logLines.join('')).not.toContain(REJECTED_EMAIL);
 });

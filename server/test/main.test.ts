@@ -2,15 +2,13 @@ import {createTemporaryDatabase} from '@bhunadi/dev/server/databases';
 import {spawnServer} from '@bhunadi/dev/server/serverProcess';
 import {createApiClient} from '@bhunadi/server/test/support/apiClient';
 import {startDatabaseProxy} from '@bhunadi/server/test/support/databaseProxy';
+import {dumpDatabase} from '@bhunadi/server/test/support/databaseQueries';
 import {
   createSyntheticResponse,
   setUpFakeOpenMeteo,
 } from '@bhunadi/server/test/support/fakeOpenMeteo';
 import {setUpSmtpServer} from '@bhunadi/server/test/support/smtpServer';
-import {
-  dumpDatabase,
-  setUpTestServer,
-} from '@bhunadi/server/test/support/testServer';
+import {setUpTestServer} from '@bhunadi/server/test/support/testServer';
 
 const server = setUpTestServer();
 const smtp = setUpSmtpServer();

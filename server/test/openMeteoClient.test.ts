@@ -1,5 +1,5 @@
+import {DAY_MS, formatUtcDate} from '@bhunadi/server/src/time';
 import {createOpenMeteoClient} from '@bhunadi/server/src/weather/openMeteoClient';
-import {DAY_MS, formatUtcDate} from '@bhunadi/server/src/weather/time';
 import {
   createSyntheticResponse,
   setUpFakeOpenMeteo,

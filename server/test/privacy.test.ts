@@ -1,10 +1,8 @@
 import {EMAIL, getWrongCode} from '@bhunadi/server/test/support/apiClient';
+import {dumpDatabase} from '@bhunadi/server/test/support/databaseQueries';
 import {createAnalysisRequest} from '@bhunadi/server/test/support/requests';
-import {
-  dumpDatabase,
-  setUpTestServer,
-  waitUntil,
-} from '@bhunadi/server/test/support/testServer';
+import {setUpTestServer} from '@bhunadi/server/test/support/testServer';
+import {waitUntil} from '@bhunadi/server/test/support/waitUntil';
 
 const server = setUpTestServer();
 

@@ -1,10 +1,8 @@
 import {purgeExpiredRows} from '@bhunadi/server/src/database/purge';
 import {pauseProvider} from '@bhunadi/server/src/weather/weatherRepository';
 import {OTHER_EMAIL} from '@bhunadi/server/test/support/apiClient';
-import {
-  dumpDatabase,
-  setUpTestServer,
-} from '@bhunadi/server/test/support/testServer';
+import {dumpDatabase} from '@bhunadi/server/test/support/databaseQueries';
+import {setUpTestServer} from '@bhunadi/server/test/support/testServer';
 
 const server = setUpTestServer();
 

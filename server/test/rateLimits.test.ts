@@ -87,7 +87,7 @@ describe('code requests per IP address', () => {
       .expect(expectedStatus);
   });
 
-  test('the default admits a hundred users behind one address', async () => {
+  test('the default limit allows 100 users with one IP address', async () => {
     const responses = await sendConcurrently(100, index =>
       server.requestCode({email: `user${index}@example.com`}),
     );

@@ -68,7 +68,7 @@ test('a wrong code is rejected', async () => {
   expectApiError(response, 400, 'invalidCode');
 });
 
-test("a code does not open another address's account", async () => {
+test('a code is invalid for another email address', async () => {
   const response = await server.submitCode(await receiveCode(), {
     email: OTHER_EMAIL,
   });
@@ -101,7 +101,7 @@ test.each([
   [4, 200],
   [5, 400],
 ])(
-  'the right code after %d concurrent wrong attempts on two instances gives %d',
+  'the correct code after %d concurrent wrong attempts on two instances gives %d',
   async (attemptCount, expectedStatus) => {
     const instances = [server, await server.startInstance()];
     const code = await receiveCode();

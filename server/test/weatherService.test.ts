@@ -3,10 +3,8 @@ import {WeatherResponseError} from '@bhunadi/server/src/weather/weatherClient';
 import {createWeatherService} from '@bhunadi/server/src/weather/weatherService';
 import {sendConcurrently} from '@bhunadi/server/test/support/apiClient';
 import {createAnalysisRequest} from '@bhunadi/server/test/support/requests';
-import {
-  setUpTestServer,
-  waitUntil,
-} from '@bhunadi/server/test/support/testServer';
+import {setUpTestServer} from '@bhunadi/server/test/support/testServer';
+import {waitUntil} from '@bhunadi/server/test/support/waitUntil';
 
 const server = setUpTestServer();
 

@@ -60,7 +60,7 @@ test.each([
   ['a duplicate disease', {risks: risks.with(0, risks[1])}],
   ['a score above 100', {risks: risks.with(0, {...risks[0], score: 101})}],
   [
-    'an infinite figure',
+    'an infinite number',
     {climate: {degreeDays30d: 0, aridityIndex30d: Infinity}},
   ],
   ['four actions', {recommendedActions: ['a', 'b', 'c', 'd']}],

@@ -10,7 +10,7 @@ import {
 } from '@bhunadi/dev/server/sampleData/sampleFields';
 import {simulateMeasurements} from '@bhunadi/dev/server/sampleData/simulateMeasurements';
 import {createAnalysisResult} from '@bhunadi/server/src/report/createAnalysisResult';
-import {DAY_MS, formatUtcDate, HOUR_MS} from '@bhunadi/server/src/weather/time';
+import {DAY_MS, formatUtcDate, HOUR_MS} from '@bhunadi/server/src/time';
 
 const SEASON_DAYS = 120;
 const ANALYSIS_DELAY_MS = 20_000;

@@ -5,7 +5,7 @@ import {SOIL_WATER_LIMITS} from '@bhunadi/common/src/soilTypes';
 import {getMeanAirTempC} from '@bhunadi/dev/server/fakeWeatherClient';
 import {getNoise} from '@bhunadi/dev/server/noise';
 import type {SampleField} from '@bhunadi/dev/server/sampleData/sampleFields';
-import {DAY_MS} from '@bhunadi/server/src/weather/time';
+import {DAY_MS} from '@bhunadi/server/src/time';
 
 const IRRIGATION_INTERVAL_DAYS = 19;
 const PROBLEM_DURATION_DAYS = 60;

@@ -1,6 +1,6 @@
 import {startHttpServer} from '@bhunadi/server/src/http/httpServer';
 
-test('close finishes a request on a keep-alive connection and then refuses new ones', async () => {
+test('close finishes a request in flight on a keep-alive connection', async () => {
   let closing;
   const server = await startHttpServer(
     (_request, response) => {
@@ -13,5 +13,15 @@ test('close finishes a request on a keep-alive connection and then refuses new o
 
   expect(await (await fetch(server.url)).text()).toBe('finished');
   await closing;
+});
+
+test('a closed server refuses connections', async () => {
+  const server = await startHttpServer(
+    (_request, response) => response.end(),
+    '127.0.0.1',
+    0,
+  );
+  await server.close();
+
   await expect(fetch(server.url)).rejects.toThrow('fetch failed');
 });

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import {numberSchema} from '@bhunadi/common/src/api/primitives';
-import {DAY_MS, formatUtcDate} from '@bhunadi/server/src/weather/time';
+import {DAY_MS, formatUtcDate} from '@bhunadi/server/src/time';
 import {
   WeatherResponseError,
   type HourlyWeather,

@@ -1,7 +1,7 @@
 import type {Coordinates} from '@bhunadi/common/src/coordinates';
 import {roundToDecimals} from '@bhunadi/common/src/rounding';
 import type {Queryable} from '@bhunadi/server/src/database/pool';
-import {floorToHour} from '@bhunadi/server/src/weather/time';
+import {floorToHour} from '@bhunadi/server/src/time';
 import type {WeatherSummary} from '@bhunadi/server/src/weather/weatherSummary';
 
 export type SummaryKey = {cell: Coordinates; captureHourMs: number};

@@ -1,4 +1,4 @@
-import {HOUR_MS} from '@bhunadi/server/src/weather/time';
+import {HOUR_MS} from '@bhunadi/server/src/time';
 import {summarizeWeather} from '@bhunadi/server/src/weather/weatherSummary';
 
 const CAPTURE_HOUR_MS = Date.parse('2026-07-20T06:00:00Z');

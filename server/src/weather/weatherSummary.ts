@@ -1,10 +1,6 @@
 import type {Climate, Weather} from '@bhunadi/common/src/api/analysisResult';
 import {roundToDecimals} from '@bhunadi/common/src/rounding';
-import {
-  formatUtcDate,
-  HOUR_MS,
-  HOURS_PER_DAY,
-} from '@bhunadi/server/src/weather/time';
+import {formatUtcDate, HOUR_MS, HOURS_PER_DAY} from '@bhunadi/server/src/time';
 import type {
   HourlyWeather,
   WeatherHour,
@@ -23,7 +19,7 @@ const DEGREE_DAY_BASE_C = 10;
 /** Keeps the aridity index finite in a month without evaporation. */
 const MIN_ET0_MM = 1;
 
-/** A missing value becomes NaN, which propagates to every figure that depends on it. */
+/** A missing value becomes NaN, which propagates to every result that depends on it. */
 const listValues = (
   hours: HourlyWeather,
   variable: keyof WeatherHour,
@@ -38,8 +34,8 @@ const listValues = (
 const sumValues = (values: number[]): number =>
   values.reduce((total, value) => total + value, 0);
 
-const isComplete = (figures: Weather | Climate): boolean =>
-  Object.values(figures).every(Number.isFinite);
+const isComplete = (parameters: Weather | Climate): boolean =>
+  Object.values(parameters).every(Number.isFinite);
 
 const calculateWeather = (
   hours: HourlyWeather,

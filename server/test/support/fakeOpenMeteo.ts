@@ -1,7 +1,7 @@
 import express from 'express';
 
 import {startHttpServer} from '@bhunadi/server/src/http/httpServer';
-import {DAY_MS, HOUR_MS} from '@bhunadi/server/src/weather/time';
+import {DAY_MS, HOUR_MS} from '@bhunadi/server/src/time';
 
 /** Synthetic constant values in the shape of an Open-Meteo response. */
 export const createSyntheticResponse = query => {

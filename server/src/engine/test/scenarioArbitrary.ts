@@ -15,7 +15,10 @@ import {
 } from '@bhunadi/server/src/engine/test/scenarios';
 
 /** Uniform in steps of 0.01; fc.double would concentrate its values near 0. */
-const createDecimalArbitrary = ({min, max}: Range): fc.Arbitrary<number> =>
+export const createDecimalArbitrary = ({
+  min,
+  max,
+}: Range): fc.Arbitrary<number> =>
   fc
     .noBias(fc.integer({min: min * 100, max: max * 100}))
     .map(hundredths => hundredths / 100);

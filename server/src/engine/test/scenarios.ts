@@ -15,6 +15,7 @@ import {
 import type {Language} from '@bhunadi/common/src/languages';
 import type {Measurements} from '@bhunadi/common/src/limits';
 import {createAnalysisResult} from '@bhunadi/server/src/report/createAnalysisResult';
+import {HOUR_MS} from '@bhunadi/server/src/time';
 
 export type Scenario = Partial<
   Measurements &
@@ -76,7 +77,7 @@ export const analyseScenario = ({
     },
     weather: weather && {...ORDINARY_WEATHER, ...weather},
     climate: climate && {...ORDINARY_CLIMATE, ...climate},
-    createdAt: new Date(Date.parse(CAPTURED_AT) + readingAgeHours * 3_600_000),
+    createdAt: new Date(Date.parse(CAPTURED_AT) + readingAgeHours * HOUR_MS),
   });
 
 export const getRisk = (disease: Disease, scenario: Scenario): DiseaseRisk =>
