@@ -25,6 +25,7 @@ import {
   assessSalinity,
   type SalinityAssessment,
 } from '@bhunadi/server/src/engine/salinity';
+import {HOUR_MS} from '@bhunadi/server/src/time';
 
 export type Assessment = {
   conditions: Conditions;
@@ -38,11 +39,8 @@ export type Assessment = {
   nutrients: NutrientAssessment[];
 };
 
-const MS_PER_HOUR = 3_600_000;
-
 const isStale = ({capturedAt, analysedAt}: EngineInput): boolean =>
-  analysedAt.getTime() - capturedAt.getTime() >
-  READING_MAX_AGE_HOURS * MS_PER_HOUR;
+  analysedAt.getTime() - capturedAt.getTime() > READING_MAX_AGE_HOURS * HOUR_MS;
 
 const isWetWithoutRain = ({waterStatus, rain7dMm}: Conditions): boolean =>
   (waterStatus === 'wet' || waterStatus === 'waterlogged') &&
@@ -75,6 +73,6 @@ export const assessReading = (input: EngineInput): Assessment => {
     irrigation,
     risks: assessRisks(conditions, alternatives, irrigationAction),
     salinity: assessSalinity(conditions, alternatives, irrigationAction),
-    nutrients: assessNutrients(input, conditions),
+    nutrients: assessNutrients(input, conditions, alternatives),
   };
 };

@@ -30,6 +30,7 @@ import {
 import {
   findDominantPathway,
   getOddsRatio,
+  scorePathways,
 } from '@bhunadi/server/src/engine/pathwayScore';
 import {capUnconfirmedScore} from '@bhunadi/server/src/engine/soilAgreement';
 
@@ -103,11 +104,13 @@ export const assessRisks = (
   irrigationAction: IrrigationAction | null,
 ): RiskAssessment[] =>
   DISEASES.map(disease => {
-    const dominant = findDominantPathway(disease, conditions);
+    const pathwayScores = scorePathways(disease, conditions);
+    const dominant = findDominantPathway(pathwayScores);
     const score = capUnconfirmedScore(
       dominant.score,
       alternatives,
-      alternative => findDominantPathway(disease, alternative).score,
+      alternative =>
+        findDominantPathway(scorePathways(disease, alternative)).score,
     );
     const level = getRiskLevel(score);
     if (level === 'low') {
@@ -115,7 +118,7 @@ export const assessRisks = (
         disease,
         score,
         level,
-        reason: findLowRiskReason(disease, dominant, conditions),
+        reason: findLowRiskReason(disease, pathwayScores, conditions),
       };
     }
     const {syndrome} = dominant.pathway;

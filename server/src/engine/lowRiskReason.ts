@@ -1,23 +1,34 @@
 import type {Disease} from '@bhunadi/common/src/diagnosis';
 import type {Conditions} from '@bhunadi/server/src/engine/conditions';
 import {HOST_WEIGHTS} from '@bhunadi/server/src/engine/parameters/hosts';
-import type {PathwayScore} from '@bhunadi/server/src/engine/pathwayScore';
+import {LIMITING_TERM_MAX} from '@bhunadi/server/src/engine/parameters/pathways';
+import {
+  findDominantPathway,
+  type PathwayScore,
+} from '@bhunadi/server/src/engine/pathwayScore';
 import {isFloodedPaddy} from '@bhunadi/server/src/engine/soilFactors';
 
 export type LowRiskReason =
-  | `${Disease}.${'minorHost' | 'tooCool' | 'tooHot' | 'moisture'}`
+  | `${Disease}.${'minorHost' | 'tooCool' | 'tooHot' | 'moisture' | 'combinedTerms'}`
   | 'rootRot.floodedPaddy'
   | 'nematode.floodedPaddy'
   | 'bacterialWilt.nonHost'
   | 'nematode.saturated'
   | 'nematode.fineTexture';
 
-/** Names the term that limits the dominant pathway most. */
+const getMaxTerm = (
+  pathwayScores: PathwayScore[],
+  termName: 'temperature' | 'moisture',
+): number =>
+  pathwayScores.reduce((max, {terms}) => Math.max(max, terms[termName]), 0);
+
+/** Names the smallest term, or combinedTerms if every term exceeds LIMITING_TERM_MAX. */
 export const findLowRiskReason = (
   disease: Disease,
-  {pathway, terms}: PathwayScore,
+  pathwayScores: PathwayScore[],
   conditions: Conditions,
 ): LowRiskReason => {
+  const {pathway, terms} = findDominantPathway(pathwayScores);
   if (disease !== 'bacterialWilt' && isFloodedPaddy(conditions)) {
     return `${disease}.floodedPaddy`;
   }
@@ -27,8 +38,15 @@ export const findLowRiskReason = (
 
   // The host weight of an unknown crop is an assumption, so it is never the reason.
   const host = conditions.cropId ? terms.host : Infinity;
-  const {temperature, moisture, aeration, texture} = terms;
-  switch (Math.min(temperature, moisture, host, aeration, texture)) {
+  // These two must limit every pathway: heat that slows collar rot favours dry rot.
+  const temperature = getMaxTerm(pathwayScores, 'temperature');
+  const moisture = getMaxTerm(pathwayScores, 'moisture');
+  const {aeration, texture} = terms;
+  const minTerm = Math.min(temperature, moisture, host, aeration, texture);
+  if (minTerm > LIMITING_TERM_MAX) {
+    return `${disease}.combinedTerms`;
+  }
+  switch (minTerm) {
     case temperature:
       return conditions.tempC < pathway.cardinalTemps.optimumC
         ? `${disease}.tooCool`

@@ -15,7 +15,7 @@ import * as salinity from '@bhunadi/server/src/engine/parameters/salinity';
 import * as water from '@bhunadi/server/src/engine/parameters/water';
 
 /** Increase this when an equation or a rule changes. The hash covers parameter changes. */
-const METHOD_VERSION = '1.0.0';
+const METHOD_VERSION = '1.1.0';
 const HASH_LENGTH = 8;
 
 const PARAMETER_MODULES = [

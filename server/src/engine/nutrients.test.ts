@@ -72,6 +72,26 @@ test('Mn in waterlogged acid soil is excess', () => {
   ).toBe('excess');
 });
 
+test('salinity that the crop tolerates changes no estimate', () => {
+  expect(analyseScenario({crop: 'cotton', ecDsM: 1.5}).nutrients).toEqual(
+    analyseScenario({crop: 'cotton', ecDsM: 0}).nutrients,
+  );
+});
+
+test.each([
+  ['dry for every type', 'low', 5],
+  ['dry for loam but not for sand', 'adequate', 14],
+  ['waterlogged for loam but not for clay', 'adequate', 41],
+  ['waterlogged for every type', 'low', 55],
+])(
+  'without a soil type, P in soil that is %s is %s',
+  (_, expectedStatus, moisturePct) => {
+    expect(getNutrientRow('P', {soilType: null, moisturePct}).status).toBe(
+      expectedStatus,
+    );
+  },
+);
+
 test('EC below the saline limit changes no estimate', () => {
   expect(analyseScenario({ecDsM: 0.9}).nutrients).toEqual(
     analyseScenario({ecDsM: 0}).nutrients,

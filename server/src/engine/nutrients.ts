@@ -26,7 +26,7 @@ import {
   REGIONAL_SHORTAGE_MIN_PCT,
   STATE_LOW_SAMPLE_PCTS,
 } from '@bhunadi/server/src/engine/parameters/regionalNutrients';
-import {detectSoilFactors} from '@bhunadi/server/src/engine/soilFactors';
+import {listSoilFactors} from '@bhunadi/server/src/engine/soilFactors';
 
 /** The evidence that starts an estimate at a status other than adequate. */
 type Prior = 'lowInState' | 'lowInIndia' | 'lowInOldTest' | 'highInOldTest';
@@ -105,15 +105,20 @@ const estimateStatus = (
 export const assessNutrients = (
   {soilTest, stateId, cropId, capturedAt}: EngineInput,
   conditions: Conditions,
+  alternatives: Conditions[],
 ): NutrientAssessment[] => {
-  const factorFlags = detectSoilFactors(conditions);
+  const factors = listSoilFactors(conditions, alternatives);
   const hasCurrentTest =
     soilTest !== null && isSoilTestCurrent(soilTest, capturedAt);
 
   return NUTRIENTS.map(nutrient => {
     const effects = FACTOR_EFFECTS[nutrient];
-    const loweredBy = effects.loweredBy.filter(factor => factorFlags[factor]);
-    const raisedBy = effects.raisedBy.filter(factor => factorFlags[factor]);
+    const loweredBy = effects.loweredBy.filter(factor =>
+      factors.includes(factor),
+    );
+    const raisedBy = effects.raisedBy.filter(factor =>
+      factors.includes(factor),
+    );
     const labStatus = rateLabValue(nutrient, soilTest);
     const isLabResult = hasCurrentTest && labStatus !== null;
     const prior = isLabResult ? null : getPrior(nutrient, labStatus, stateId);

@@ -56,13 +56,13 @@ const appliesToCrop = (
 
 const getTerms = (pathway: Pathway, conditions: Conditions): PathwayTerms => {
   const {cropId, tempC, soilType} = conditions;
-  const {hostColumn, weight, moistureRamp, saturationLoss = 0} = pathway;
+  const {hostColumn, moistureRamp, saturationLoss = 0} = pathway;
   return {
     host: cropId
       ? HOST_WEIGHTS[HOST_GRADES[cropId][hostColumn]]
       : UNKNOWN_CROP_HOST_WEIGHT,
     temperature: getTempResponse(tempC, pathway.cardinalTemps),
-    moisture: weight * getRampResponse(conditions, moistureRamp),
+    moisture: getRampResponse(conditions, moistureRamp),
     aeration: 1 - saturationLoss * getRampResponse(conditions, SATURATION_RAMP),
     texture: pathway.textureWeights?.[soilType] ?? 1,
   };
@@ -94,10 +94,13 @@ const scorePathway = (
 ): PathwayScore => {
   const terms = getTerms(pathway, conditions);
   const {host, temperature, moisture, aeration, texture} = terms;
-  const favourability = applyOddsRatio(
-    host * temperature * moisture * aeration * texture,
-    getCombinedOddsRatio(pathway, conditions),
-  );
+  const base =
+    pathway.weight * host * temperature * moisture * aeration * texture;
+  // Many pathways have a base of 0, which no modifier changes.
+  const favourability =
+    base === 0
+      ? 0
+      : applyOddsRatio(base, getCombinedOddsRatio(pathway, conditions));
   return {
     pathway,
     terms,
@@ -106,13 +109,17 @@ const scorePathway = (
   };
 };
 
-export const findDominantPathway = (
+export const scorePathways = (
   disease: Disease,
   conditions: Conditions,
-): PathwayScore =>
+): PathwayScore[] =>
   PATHWAYS[disease]
     .filter(pathway => appliesToCrop(pathway, conditions.cropId))
-    .map(pathway => scorePathway(pathway, conditions))
-    .reduce((dominant, candidate) =>
-      candidate.favourability > dominant.favourability ? candidate : dominant,
-    );
+    .map(pathway => scorePathway(pathway, conditions));
+
+export const findDominantPathway = (
+  pathwayScores: PathwayScore[],
+): PathwayScore =>
+  pathwayScores.reduce((dominant, candidate) =>
+    candidate.favourability > dominant.favourability ? candidate : dominant,
+  );

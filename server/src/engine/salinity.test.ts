@@ -28,8 +28,11 @@ test.each([
   );
 });
 
-test('eceDsM is null at 10 percent moisture or less', () => {
+test('eceDsM is null at 10 percent moisture', () => {
   expect(analyseScenario({moisturePct: 10}).eceDsM).toBeNull();
+});
+
+test('eceDsM is estimated above 10 percent moisture', () => {
   expect(analyseScenario({moisturePct: 10.1}).eceDsM).toBeGreaterThan(0);
 });
 

@@ -12,12 +12,12 @@ import type {Conditions} from '@bhunadi/server/src/engine/conditions';
 import {getCropValue} from '@bhunadi/server/src/engine/cropTable';
 import {estimateEce} from '@bhunadi/server/src/engine/ece';
 import {isWateringAction} from '@bhunadi/server/src/engine/irrigation';
+import {FACTOR_LIMITS} from '@bhunadi/server/src/engine/parameters/nutrients';
 import {
   HIGH_INDEX_YIELD_LOSS_PCT,
   SALT_TOLERANCES,
 } from '@bhunadi/server/src/engine/parameters/salinity';
 import {capUnconfirmedScore} from '@bhunadi/server/src/engine/soilAgreement';
-import {hasSodicPh} from '@bhunadi/server/src/engine/soilFactors';
 
 type SalinityStep = 'leach' | 'drainFirst' | 'useFreshWater';
 
@@ -49,12 +49,16 @@ export const getNaClIndex = (eceDsM: number, cropId: CropId | null): number => {
 };
 
 const scoreSalinity = ({
+  eceDsM,
   ecDsM,
   moisturePct,
   soilType,
   cropId,
 }: Conditions): number =>
-  getNaClIndex(estimateEce(ecDsM, moisturePct, soilType), cropId);
+  getNaClIndex(eceDsM ?? estimateEce(ecDsM, moisturePct, soilType), cropId);
+
+export const hasSodicPh = ({ph}: Conditions): boolean =>
+  ph !== null && ph >= FACTOR_LIMITS.sodicMinPh;
 
 const selectStep = (
   irrigationAction: IrrigationAction | null,

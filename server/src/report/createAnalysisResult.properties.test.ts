@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import {getRiskLevel} from '@bhunadi/common/src/riskLevel';
 import {assertForAllScenarios} from '@bhunadi/server/src/engine/test/scenarioArbitrary';
 import {
@@ -8,7 +10,7 @@ import report from '@bhunadi/server/src/translations/en/report.json';
 
 const countSentences = text => text.split('. ').length;
 
-test('every number is finite, so a result survives JSON serialization', () => {
+test('every number is finite, so a JSON round trip preserves a result', () => {
   assertForAllScenarios(scenario => {
     expect(JSON.parse(serializeResult(scenario))).toEqual(
       analyseScenario(scenario),
@@ -70,6 +72,16 @@ test('waterlogged soil is never described as too dry for a disease', () => {
   assertForAllScenarios(scenario => {
     expect(serializeResult({...scenario, moisturePct: 52})).not.toMatch(
       /(not|neither) wet enough|dry enough/,
+    );
+  });
+});
+
+test('no nutrient row cites salinity when the Na/Cl level is low', () => {
+  assertForAllScenarios(scenario => {
+    const {naClLevel, nutrients} = analyseScenario(scenario);
+    fc.pre(naClLevel === 'low');
+    expect(JSON.stringify(nutrients)).not.toContain(
+      report.nutrient.lowered.saline,
     );
   });
 });

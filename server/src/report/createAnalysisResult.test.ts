@@ -53,7 +53,11 @@ describe('risk text', () => {
 
   test.each([
     ['rootRot', 'normal for paddy', FLOODED_RICE],
-    ['rootRot', 'At 23% moisture, the soil is neither wet', {moisturePct: 23}],
+    [
+      'rootRot',
+      'At 20% moisture, the soil is neither wet',
+      {crop: 'chickpea', moisturePct: 20},
+    ],
     ['rootRot', 'not prone', {crop: 'wheat', moisturePct: 44}],
     ['bacterialWilt', 'does not normally attack', {crop: 'wheat', tempC: 10}],
     ['bacterialWilt', 'At 16 °C, the soil is cool', {tempC: 16}],
@@ -72,6 +76,18 @@ describe('risk text', () => {
       expect(getRisk(disease, scenario).interpretation).toContain(expectedText);
     },
   );
+
+  test.each([
+    ['rootRot', {crop: null, soilType: null, moisturePct: 30}],
+    ['rootRot', {crop: 'chickpea', tempC: 37}],
+    ['rootRot', {crop: 'potato', moisturePct: 33, tempC: 20}],
+    ['bacterialWilt', {crop: null, soilType: null, moisturePct: 30}],
+    ['nematode', {crop: 'wheat', tempC: 18}],
+  ])('a low %s risk names no single reason for %j', (disease, scenario) => {
+    expect(getRisk(disease, scenario).interpretation).toContain(
+      'does not strongly favour',
+    );
+  });
 
   test('no step advises marigold or okra, which host wilt and root-knot', () => {
     expect(JSON.stringify(report.risk.step)).not.toMatch(/marigold|okra/i);
@@ -115,6 +131,7 @@ describe('salt text', () => {
   test.each([
     ['total salts, which fresh fertiliser also raises', SALINE_ONION],
     ['harm starts near 1.2 dS/m', SALINE_ONION],
+    ['for an average crop', {...SALINE_ONION, crop: null}],
     ['again after the next watering', {moisturePct: 8}],
     ['tested for sodium', {soilTest: {testDate: RECENT_TEST_DATE, ph: 8.8}}],
   ])('mentions "%s" for %j', (expectedText, scenario) => {

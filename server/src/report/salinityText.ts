@@ -36,6 +36,7 @@ const describeStep = ({step}: SalinityAssessment): SentenceKey[] =>
   step ? [`salt.step.${step}`] : [];
 
 export const describeSalinity = ({
+  conditions,
   salinity,
   isSoilTypeAssumed,
   isRecentWateringSuspected,
@@ -49,6 +50,10 @@ export const describeSalinity = ({
   ...includeIf(
     isSoilTypeAssumed && salinity.eceDsM !== null,
     'caveat.assumedSoil',
+  ),
+  ...includeIf(
+    conditions.cropId === null && salinity.step !== null,
+    'caveat.assumedCrop',
   ),
   ...describeStep(salinity),
   ...includeIf(

@@ -122,6 +122,9 @@ const CEREAL_CYST: Pathway = {
   onlyCropId: 'wheat',
 };
 
+/** The report names a single term as the reason for a low risk only at or below this value. */
+export const LIMITING_TERM_MAX = 0.4;
+
 /** A disease scores the maximum of its pathways. */
 export const PATHWAYS: Record<Disease, Pathway[]> = {
   rootRot: [
