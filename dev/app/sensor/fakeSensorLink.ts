@@ -17,7 +17,7 @@ type FakeSensorOptions = {
   isStreamPaused: boolean;
 };
 
-export type FakeSensorLink = SensorLink & {
+type FakeSensorLink = SensorLink & {
   setOptions: (changes: Partial<FakeSensorOptions>) => void;
   emitLine: (text: string) => void;
   dropConnection: () => void;

@@ -37,7 +37,7 @@ export const buildReadingSelection = (
     terms.push('captured_at <= :endTime');
     parameters.endTime = endOfDay(parseISO(endDate)).toISOString();
   }
-  // Left to choose, SQLite scans a date range across all fields even when fieldId is set.
+  // Without INDEXED BY, SQLite scans a date range across all fields even when fieldId is set.
   const indexName = fieldId ? 'readings_by_field' : 'readings_by_time';
   return {
     table: `readings INDEXED BY ${indexName}`,

@@ -15,13 +15,13 @@ test.each([
   'https://a b',
   'https://example.org?a=1',
   'https://user:password@example.org',
-])('%j is refused with an error that names the variable', value => {
+])('%j is rejected with an error that names the variable', value => {
   expect(() => parseApiUrl(value, {isRelease: true})).toThrow(
     'EXPO_PUBLIC_API_URL must be a base URL',
   );
 });
 
-test('a release refuses HTTP', () => {
+test('a release rejects HTTP', () => {
   expect(() => parseApiUrl('http://example.org', {isRelease: true})).toThrow(
     'must use HTTPS',
   );

@@ -17,7 +17,7 @@ import {OpenSans_700Bold} from '@expo-google-fonts/open-sans/700Bold';
 
 import type {Language} from '@bhunadi/common/src/languages';
 
-export type FontWeight = 'regular' | 'bold';
+type FontWeight = 'regular' | 'bold';
 
 const FONT_ASSETS = {
   Latin: {regular: OpenSans_400Regular, bold: OpenSans_700Bold},

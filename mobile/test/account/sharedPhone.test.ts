@@ -93,7 +93,7 @@ test('a query that is in flight at sign-out caches nothing', async () => {
   expect(getCachedField()).toBeUndefined();
 });
 
-test('the same account gets everything back, whatever another did with its ids', async () => {
+test('the records are unchanged after another account writes to the same ids', async () => {
   const expectedRecords = await readAllRecords();
 
   await switchAccount(OTHER_PROFILE);

@@ -206,7 +206,7 @@ describe('release', () => {
   });
 
   test.each(['', 'http://api.example.org'])(
-    'bundling refuses the API URL %j',
+    'bundling rejects the API URL %j',
     url => {
       const bundleRelease = () =>
         runExpo(

@@ -2,6 +2,7 @@ import type {Analysis} from '@bhunadi/common/src/api/analysisPage';
 import type {AnalysisRequest} from '@bhunadi/common/src/api/analysisRequest';
 import type {Nutrient} from '@bhunadi/common/src/diagnosis';
 import {AppError, type ErrorCode} from '@bhunadi/mobile/src/services/AppError';
+import {waitForDuration} from '@bhunadi/mobile/src/services/timers';
 import {
   buildAnalysisResult,
   type ResultOverrides,
@@ -31,7 +32,7 @@ export const createFakeAnalysisApi = (initialBehavior: Behavior = {}) => {
       const {result: overrides, missingNutrient, delayMs, errorCode} = behavior;
       requests.push(request);
       if (delayMs) {
-        await new Promise(resolve => setTimeout(resolve, delayMs));
+        await waitForDuration(delayMs);
       }
       if (errorCode) {
         throw new AppError(errorCode);

@@ -1,5 +1,6 @@
 import {AppState, DeviceEventEmitter, NativeModules} from 'react-native';
 
+import {waitForDuration} from '@bhunadi/mobile/src/services/timers';
 import type {installAndroidDouble} from '@bhunadi/mobile/test/native/android';
 
 export const CONNECT_DURATION_MS = 500;
@@ -107,9 +108,7 @@ export const installBluetoothDouble = (
       }
       if (!buffers.has(address)) {
         connectingAddresses.add(address);
-        await new Promise(resolve =>
-          setTimeout(resolve, bluetooth.connectDurationMs),
-        );
+        await waitForDuration(bluetooth.connectDurationMs);
         connectingAddresses.delete(address);
         if (!bluetooth.isDeviceReachable || bluetooth.isDiscovering) {
           throw new Error(`Connection to ${address} failed.`);

@@ -110,18 +110,27 @@ test('takes the risk from the newest diagnosis of the latest reading that has on
   ]);
 });
 
-test('pages, sorts and counts the fields that match a search', async () => {
-  const names = Array.from({length: 65}, (_, index) => `Plot ${index}`);
-  await Promise.all(
-    [...names, 'Orchard'].map(name => insertField(phone.database, {name})),
+describe('a search with 65 matches', () => {
+  const NAMES = Array.from({length: 65}, (_, index) => `Plot ${index}`);
+  const QUERY = {...ALL_FIELDS, search: 'plot'};
+
+  beforeEach(() =>
+    Promise.all(
+      [...NAMES, 'Orchard'].map(name => insertField(phone.database, {name})),
+    ),
   );
-  const query = {...ALL_FIELDS, search: 'plot'};
 
-  const {pages} = await phone.runQuery('listFields', query);
-  const fields = await phone.listItems('listFields', query);
+  test('has 30 of 65 on its first page', async () => {
+    const {pages} = await phone.runQuery('listFields', QUERY);
 
-  expect([pages[0].items.length, pages[0].totalCount]).toEqual([30, 65]);
-  expect(fields.map(field => field.name)).toEqual(names);
+    expect([pages[0].items.length, pages[0].totalCount]).toEqual([30, 65]);
+  });
+
+  test('is sorted across pages', async () => {
+    const fields = await phone.listItems('listFields', QUERY);
+
+    expect(fields.map(field => field.name)).toEqual(NAMES);
+  });
 });
 
 test('suggests the last state and each client once, most recent first', async () => {

@@ -22,9 +22,14 @@ const rerunInTamil = () =>
   tapControls('Re-run in another language', LANGUAGE_NAMES.ta);
 
 describe('content', () => {
+  test('shows the weather that the analysis used', async () => {
+    await openDiagnosis();
+
+    expect(getCard('Weather').getByText('12 mm')).toBeOnTheScreen();
+  });
+
   test('the weather has a link to its source', async () => {
     await openDiagnosis();
-    expect(getCard('Weather').getByText('12 mm')).toBeOnTheScreen();
 
     await tapControl(/Open-Meteo.com weather data \(CC BY 4.0\)/);
 

@@ -33,12 +33,19 @@ const saveField = async () => {
 };
 
 describe('saving', () => {
-  test('a name is enough, and the field appears on Fields', async () => {
+  test('only the name is required', async () => {
     await openFieldForm();
 
     const field = await saveField();
 
     expect(field).toMatchObject({areaAcres: null, lat: null, lon: null});
+  });
+
+  test('a new field appears on Fields', async () => {
+    await openFieldForm();
+
+    await saveField();
+
     expect(listHeadings()).toEqual(['Fields', 'River plot']);
   });
 

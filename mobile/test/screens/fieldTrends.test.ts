@@ -53,7 +53,7 @@ describe('trends', () => {
     }
   };
 
-  test('1 reading has a marker and a summary for TalkBack', async () => {
+  test('1 reading has a summary for TalkBack', async () => {
     await insertReadingOn('2026-06-01');
 
     await openTrends();
@@ -61,10 +61,17 @@ describe('trends', () => {
     expect(getChart()).toHaveAccessibleName(
       'Moisture, % on 1 Jun 2026: 30.0 %.',
     );
+  });
+
+  test('1 reading has a marker', async () => {
+    await insertReadingOn('2026-06-01');
+
+    await openTrends();
+
     expect(listMarkerOffsets().filter(Number.isFinite)).toHaveLength(1);
   });
 
-  test('1,000 readings have a summary of the whole period and at most 40 markers', async () => {
+  test('1,000 readings have a summary of the whole period', async () => {
     await insertDailyReadings(1_000);
 
     await openTrends();
@@ -72,6 +79,13 @@ describe('trends', () => {
     expect(getChart()).toHaveAccessibleName(
       'Moisture, % from 1 Jan 2023 to 26 Sep 2025. First 10.0 %, latest 30.0 %, lowest 10.0 %, highest 30.0 %.',
     );
+  });
+
+  test('1,000 readings have at most 40 markers', async () => {
+    await insertDailyReadings(1_000);
+
+    await openTrends();
+
     expect(listMarkerOffsets().length).toBeLessThanOrEqual(40);
   });
 

@@ -89,7 +89,7 @@ describe('filters', () => {
     expect(screen.getByText('15 Jun 2026 – 17 Jun 2026')).toBeOnTheScreen();
   });
 
-  test('filters without a match say so', async () => {
+  test('filters without a match show the empty state', async () => {
     await tapControls(
       /^Filter by field/,
       'नदी का खेत',
@@ -135,14 +135,19 @@ describe('CSV export without a network', () => {
     ]);
   });
 
-  test("keeps the user's text as text and a negative value as a number", async () => {
+  test("keeps the user's text as text", async () => {
     const rows = await exportRows();
 
     expect(rows.at(-1)).toMatchObject({
       'Field name': 'नदी का खेत',
       Note: "'=1+1",
-      'Temperature, °C': '-2.5',
     });
+  });
+
+  test('keeps a negative value as a number', async () => {
+    const rows = await exportRows();
+
+    expect(rows.at(-1)).toMatchObject({'Temperature, °C': '-2.5'});
   });
 
   test('a failure shows the error', async () => {

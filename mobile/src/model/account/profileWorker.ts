@@ -8,7 +8,7 @@ import type {AccountDatabase} from '@bhunadi/mobile/src/persistence/AccountDatab
 import {waitForDuration} from '@bhunadi/mobile/src/services/timers';
 import type {AppDispatch} from '@bhunadi/mobile/src/store/createStore';
 
-/** Leaves the connection to queued readings first. */
+/** Gives queued analysis requests priority on the network. */
 const START_DELAY_MS = 3_000;
 
 const sendLanguage =

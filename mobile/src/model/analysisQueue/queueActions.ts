@@ -51,7 +51,7 @@ const updateQueue =
     dispatch(recordsApi.util.invalidateTags(['Records']));
   };
 
-/** Serves Analyse, Re-run and Retry. Resolves once the request is stored. */
+/** Handles Analyse, Re-run and Retry. Resolves once the request is stored. */
 export const requestAnalysis = (
   target: AnalysisTarget,
 ): AppThunk<Promise<void>> =>

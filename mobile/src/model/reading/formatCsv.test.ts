@@ -23,10 +23,12 @@ test('an empty page adds no line', () => {
   expect(formatCsvRows(COLUMNS, [])).toBe('');
 });
 
-test('numbers stay numbers, and null is an empty cell', () => {
-  expect(formatCsvRows(COLUMNS, [-2.5, 0, null])).toBe(
-    '1,-2.5\r\n1,0\r\n1,\r\n',
-  );
+test('numbers stay numbers', () => {
+  expect(formatCsvRows(COLUMNS, [-2.5, 0])).toBe('1,-2.5\r\n1,0\r\n');
+});
+
+test('null is an empty cell', () => {
+  expect(formatCsvRows(COLUMNS, [null])).toBe('1,\r\n');
 });
 
 test.each(['=1+1', '+91 98765', '-5', '@home', '\t=1', '=1\nsecond line'])(

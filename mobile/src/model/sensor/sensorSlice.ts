@@ -7,8 +7,7 @@ import type {
   SensorDevice,
 } from '@bhunadi/mobile/src/services/sensor/SensorLink';
 
-export type ConnectionStatus =
-  'disconnected' | 'connecting' | 'connected' | 'error';
+type ConnectionStatus = 'disconnected' | 'connecting' | 'connected' | 'error';
 type ConnectionError = 'pairingFailed' | 'connectFailed' | 'connectTimeout';
 
 type SensorState = {
