@@ -45,21 +45,20 @@ const insertAnalysis = async (
 };
 
 /** Stores a downloaded analysis, unless the user has deleted its field or reading. Idempotent. */
-export const restoreAnalysis = (
-  database: AccountDatabase,
+export const restoreAnalysis = async (
+  transaction: AccountDatabase,
   analysis: Analysis,
-): Promise<void> =>
-  database.runTransaction(async transaction => {
-    const {field, reading} = analysis.request;
-    const tombstone =
-      (await getTombstone(transaction, field.id)) ??
-      (await getTombstone(transaction, reading.id));
+): Promise<void> => {
+  const {field, reading} = analysis.request;
+  const tombstone =
+    (await getTombstone(transaction, field.id)) ??
+    (await getTombstone(transaction, reading.id));
 
-    if (!tombstone) {
-      await insertAnalysis(transaction, analysis);
-    } else if (Date.parse(analysis.result.createdAt) <= tombstone.deletedAtMs) {
-      // Deleting a field during a restore could not queue the readings that had not arrived.
-      // A later analysis was made on another phone, and stays on the server.
-      await enqueueDeletion(transaction, reading.id);
-    }
-  });
+  if (!tombstone) {
+    await insertAnalysis(transaction, analysis);
+  } else if (Date.parse(analysis.result.createdAt) <= tombstone.deletedAtMs) {
+    // Deleting a field during a restore could not queue the readings that had not arrived.
+    // A later analysis was made on another phone, and stays on the server.
+    await enqueueDeletion(transaction, reading.id);
+  }
+};

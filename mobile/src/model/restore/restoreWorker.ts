@@ -53,12 +53,14 @@ const restorePage =
       ),
     );
     const page = parseResponse(pageSchema, body, 'serverError');
-    // Each item has its own transaction, so a capture waits for at most one.
-    for (const item of page.items) {
-      if (v.is(analysisSchema, item)) {
-        await restoreAnalysis(database, item);
+    // A commit waits for the disk, so the whole page shares one.
+    await database.runTransaction(async transaction => {
+      for (const item of page.items) {
+        if (v.is(analysisSchema, item)) {
+          await restoreAnalysis(transaction, item);
+        }
       }
-    }
+    });
     dispatch(scheduleRefresh());
     dispatch(wakeQueue());
     return {
