@@ -40,3 +40,12 @@ test.each(['00:00', '23:59'])(
     expect(formatIsoDate(new Date(getTimestamp(localTime)))).toBe('2026-03-09');
   },
 );
+
+test.each([
+  ['17:59', 'বিকেল'],
+  ['18:00', 'সন্ধ্যা'],
+])('Bengali names the day period of %s as %s', (localTime, expectedPeriod) => {
+  expect(
+    formatDateTime(getTimestamp(localTime), i18n.getFixedT('bn')),
+  ).toContain(expectedPeriod);
+});

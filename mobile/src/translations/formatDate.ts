@@ -19,14 +19,13 @@ const MONTHS = [
   'dec',
 ] as const;
 
-const HOURS_PER_DAY_PERIOD = 4;
 const DAY_PERIODS = [
-  'afterMidnight',
-  'morning',
-  'morning',
-  'afternoon',
-  'evening',
-  'night',
+  {name: 'afterMidnight', endHour: 4},
+  {name: 'morning', endHour: 12},
+  {name: 'afternoon', endHour: 16},
+  {name: 'lateAfternoon', endHour: 18},
+  {name: 'evening', endHour: 20},
+  {name: 'night', endHour: 24},
 ] as const;
 
 /** `isoText` is a timestamp or a YYYY-MM-DD date. The result is in the phone's time zone. */
@@ -37,9 +36,10 @@ export const formatDate = (isoText: string, t: TFunction): string => {
 
 const formatTime = (timestamp: string, t: TFunction): string => {
   const date = parseISO(timestamp);
-  const dayPeriod =
-    DAY_PERIODS[Math.floor(date.getHours() / HOURS_PER_DAY_PERIOD)];
-  return t(`dates.times.${dayPeriod}`, {time: lightFormat(date, 'h:mm')});
+  const [dayPeriod] = DAY_PERIODS.filter(
+    ({endHour}) => date.getHours() < endHour,
+  );
+  return t(`dates.times.${dayPeriod.name}`, {time: lightFormat(date, 'h:mm')});
 };
 
 export const formatDateTime = (timestamp: string, t: TFunction): string =>
