@@ -55,7 +55,6 @@ const irrigationSchema = v.object({
   depthMm: v.nullable(v.pipe(numberSchema, v.minValue(0))),
   advice: nonEmptyStringSchema,
 });
-export type Irrigation = v.InferOutput<typeof irrigationSchema>;
 
 const hasEachValueOnce = (
   values: unknown[],

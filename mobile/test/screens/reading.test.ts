@@ -37,6 +37,18 @@ describe('Analyse', () => {
     expect(getTitle()).toBe('Diagnosis');
   });
 
+  test('a reading queued behind another shows progress, not a network problem', async () => {
+    services.analysisApi.setBehavior({delayMs: 30_000});
+    await openReading();
+    await tapControls('Analyse', 'Take another reading', 'Soil Probe');
+    await advanceTime(6_000);
+
+    await tapControls('Capture', 'Analyse');
+
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+    expect(screen.getByText(/^Checking your soil/)).toBeOnTheScreen();
+  });
+
   test('a double tap sends one request', async () => {
     await openReading();
 

@@ -4,18 +4,23 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '@bhunadi/mobile/src/components/Banner';
 import {ProgressBar} from '@bhunadi/mobile/src/components/ProgressBar';
 import type {Reading} from '@bhunadi/mobile/src/model/reading/Reading';
+import {useAppSelector} from '@bhunadi/mobile/src/store/hooks';
 
 type Props = {reading: Reading; onRetry?: () => void};
 
 /** Explains the state of a reading's unfinished analysis request, if it has one. */
 export const AnalysisProgress = ({reading, onRetry}: Props): ReactNode => {
   const {t} = useTranslation();
+  const isOffline = useAppSelector(state => state.analysisQueue.isOffline);
+  // Such a request waits only for the one in flight, not for the network.
+  const isNextInQueue =
+    reading.status === 'pending' && !reading.errorMessage && !isOffline;
   const errorProps = reading.errorMessage && {
     title: t(`errors.${reading.errorMessage}`),
     action: onRetry && {label: t('general.retry'), onPress: onRetry},
   };
 
-  switch (reading.status) {
+  switch (isNextInQueue ? 'sending' : reading.status) {
     case 'sending':
       return (
         <Banner

@@ -109,6 +109,5 @@ export const {
   useListTrendPointsQuery,
   useGetQueueCountsQuery,
   useCountLocalOnlyReadingsQuery,
-  useSaveReadingMutation,
   useDeleteReadingMutation,
 } = readingApi;

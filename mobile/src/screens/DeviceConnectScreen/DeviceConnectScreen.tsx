@@ -1,5 +1,6 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 
 import {Button} from '@bhunadi/mobile/src/components/Button';
 import {Screen} from '@bhunadi/mobile/src/components/layout/Screen';
@@ -28,6 +29,7 @@ export const DeviceConnectScreen = ({
   const dispatch = useAppDispatch();
   const {availability, connectionStatus, pairedDevices, scanStatus} =
     useAppSelector(state => state.sensor);
+  const scrollRef = useRef<ScrollView>(null);
   const [hasChosenDevice, setHasChosenDevice] = useState(false);
   const isConnected = connectionStatus === 'connected';
 
@@ -44,9 +46,18 @@ export const DeviceConnectScreen = ({
     }
   }, [isConnected, hasChosenDevice, fieldId, navigation]);
 
+  // The connection state and the scan results are above the paired devices.
+  const scrollToTop = (): void => scrollRef.current?.scrollTo({y: 0});
+
+  const scanForDevices = (): void => {
+    dispatch(startScan());
+    scrollToTop();
+  };
+
   const chooseDevice = (device: SensorDevice): void => {
     dispatch(connectDevice(device));
     setHasChosenDevice(true);
+    scrollToTop();
   };
 
   if (availability !== 'ready' && availability !== 'unknown') {
@@ -55,6 +66,7 @@ export const DeviceConnectScreen = ({
   return (
     <Screen
       title={t('device.title')}
+      scrollRef={scrollRef}
       footer={
         scanStatus === 'scanning' ? (
           <Button
@@ -67,7 +79,7 @@ export const DeviceConnectScreen = ({
             icon="magnify"
             label={t('device.scan')}
             isLoading={availability === 'unknown'}
-            onPress={() => dispatch(startScan())}
+            onPress={scanForDevices}
           />
         )
       }>

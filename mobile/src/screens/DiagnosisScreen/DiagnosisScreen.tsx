@@ -55,7 +55,7 @@ export const DiagnosisScreen = ({
 
   const showDiagnosis = (id: string | undefined): void => {
     navigation.setParams({diagnosisId: id});
-    scrollRef.current?.scrollTo({y: 0});
+    scrollRef.current?.scrollTo({y: 0, animated: false});
   };
   const showNewestDiagnosis = (): void => showDiagnosis(undefined);
   const rerunAnalysis = (language?: Language | null): void => {

@@ -12,10 +12,12 @@ import {ChangeText} from '@bhunadi/mobile/src/screens/CompareScreen/components/C
 import {ComparisonRow} from '@bhunadi/mobile/src/screens/CompareScreen/components/ComparisonRow';
 
 const ScoreCell = ({score}: {score: number}): ReactNode => (
-  <Row wrap>
+  <>
     <Text variant="heading">{score}</Text>
-    <RiskBadge score={score} />
-  </Row>
+    <Row>
+      <RiskBadge score={score} />
+    </Row>
+  </>
 );
 
 type ScoreRowProps = {label: string; earlierScore: number; laterScore: number};

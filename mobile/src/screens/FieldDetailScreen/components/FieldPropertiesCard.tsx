@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {getCoordinates} from '@bhunadi/common/src/coordinates';
 import {Card} from '@bhunadi/mobile/src/components/Card';
 import {DetailRow} from '@bhunadi/mobile/src/components/DetailRow';
-import {Column} from '@bhunadi/mobile/src/components/layout/Column';
 import type {Field} from '@bhunadi/mobile/src/model/field/Field';
 import {formatCrop} from '@bhunadi/mobile/src/translations/formatCrop';
 
@@ -18,33 +17,31 @@ export const FieldPropertiesCard = ({field}: Props): ReactNode => {
 
   return (
     <Card title={field.name}>
-      <Column gap="xs">
-        {clientName !== null && (
-          <DetailRow label={t('field.clientName')} value={clientName} />
-        )}
-        <DetailRow
-          label={t('field.crop')}
-          value={crop ? formatCrop(crop, t) : notSet}
-        />
-        <DetailRow
-          label={t('field.soilType')}
-          value={soilType ? t(`soilTypes.names.${soilType}`) : notSet}
-        />
-        {stateId !== null && (
-          <DetailRow label={t('field.state')} value={t(`states.${stateId}`)} />
-        )}
-        {areaAcres !== null && (
-          <DetailRow label={t('field.area')} value={String(areaAcres)} />
-        )}
-        <DetailRow
-          label={t('field.location')}
-          value={
-            coordinates
-              ? `${coordinates.lat.toFixed(4)}, ${coordinates.lon.toFixed(4)}`
-              : notSet
-          }
-        />
-      </Column>
+      {clientName !== null && (
+        <DetailRow label={t('field.clientName')} value={clientName} />
+      )}
+      <DetailRow
+        label={t('field.crop')}
+        value={crop ? formatCrop(crop, t) : notSet}
+      />
+      <DetailRow
+        label={t('field.soilType')}
+        value={soilType ? t(`soilTypes.names.${soilType}`) : notSet}
+      />
+      {stateId !== null && (
+        <DetailRow label={t('field.state')} value={t(`states.${stateId}`)} />
+      )}
+      {areaAcres !== null && (
+        <DetailRow label={t('field.area')} value={String(areaAcres)} />
+      )}
+      <DetailRow
+        label={t('field.location')}
+        value={
+          coordinates
+            ? `${coordinates.lat.toFixed(4)}, ${coordinates.lon.toFixed(4)}`
+            : notSet
+        }
+      />
     </Card>
   );
 };

@@ -46,7 +46,7 @@ export const TrendCard = ({field}: Props): ReactNode => {
   const band = metric === 'moisturePct' ? findAdequateBand(field) : undefined;
 
   return (
-    <Card title={t('trends.title')}>
+    <Card>
       <ChipGroup<TrendMetric>
         options={[
           ...MEASUREMENT_NAMES.map(name => ({
