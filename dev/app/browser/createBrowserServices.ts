@@ -2,6 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 
 import {browserShareSheet} from '@bhunadi/dev/app/browser/browserShareSheet';
 import {browserTokenStorage} from '@bhunadi/dev/app/browser/browserTokenStorage';
+import {cancelClickAfterDrag} from '@bhunadi/dev/app/browser/cancelClickAfterDrag';
+import {ignoreNativeDriverWarning} from '@bhunadi/dev/app/browser/ignoreNativeDriverWarning';
 import {createPhoneServices} from '@bhunadi/mobile/src/services/createPhoneServices';
 import type {Services} from '@bhunadi/mobile/src/services/Services';
 
@@ -11,6 +13,8 @@ const PUNE = {lat: 18.52043, lon: 73.85674};
 export const createBrowserServices = (
   apiUrl: string,
 ): Omit<Services, 'sensorLink'> => {
+  cancelClickAfterDrag();
+  ignoreNativeDriverWarning();
   // In a browser NetInfo would otherwise poll a third-party host.
   NetInfo.configure({reachabilityShouldRun: () => false});
 
