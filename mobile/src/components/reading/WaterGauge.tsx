@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {resolveCropId} from '@bhunadi/common/src/cropNames';
-import {SOIL_WATER_LIMITS, type SoilType} from '@bhunadi/common/src/soilTypes';
+import type {SoilType} from '@bhunadi/common/src/soilTypes';
 import {getWaterBands, getWaterStatus} from '@bhunadi/common/src/waterStatus';
 import {
   WATER_APPEARANCES,
@@ -23,10 +23,12 @@ export const WaterGauge = ({moisturePct, soilType, crop}: Props): ReactNode => {
   const {t} = useTranslation();
   const cropId = resolveCropId(crop);
   const status = getWaterStatus(moisturePct, soilType, cropId);
-  const saturationFraction = Math.min(
-    moisturePct / SOIL_WATER_LIMITS[soilType].saturationPct,
-    1,
-  );
+  const bands = getWaterBands(soilType, cropId);
+  // The bands have equal widths, because a clay's wet bands span only a few percent.
+  const bandIndex = bands.findIndex(band => band.status === status);
+  const {minPct, maxPct} = bands[bandIndex];
+  const bandFraction = Math.min((moisturePct - minPct) / (maxPct - minPct), 1);
+  const markerPct = ((bandIndex + bandFraction) / bands.length) * 100;
 
   return (
     <Column
@@ -40,12 +42,12 @@ export const WaterGauge = ({moisturePct, soilType, crop}: Props): ReactNode => {
       </Row>
       <View style={styles.gauge}>
         <View style={styles.track}>
-          {getWaterBands(soilType, cropId).map(band => (
+          {bands.map(band => (
             <View
               key={band.status}
               style={[
                 {
-                  flex: band.maxPct - band.minPct,
+                  flex: 1,
                   backgroundColor:
                     tones[WATER_APPEARANCES[band.status].tone].fill,
                 },
@@ -54,7 +56,7 @@ export const WaterGauge = ({moisturePct, soilType, crop}: Props): ReactNode => {
             />
           ))}
         </View>
-        <View style={[styles.marker, {left: `${saturationFraction * 100}%`}]} />
+        <View style={[styles.marker, {left: `${markerPct}%`}]} />
       </View>
     </Column>
   );

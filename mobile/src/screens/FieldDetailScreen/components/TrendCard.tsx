@@ -19,7 +19,7 @@ import {
 import {colors} from '@bhunadi/mobile/src/theme';
 
 const MINIMUM_DOMAINS: Record<TrendMetric, Range> = {
-  moisturePct: {min: 0, max: 60},
+  moisturePct: {min: 10, max: 40},
   ecDsM: {min: 0, max: 1},
   tempC: {min: 15, max: 35},
   risks: {min: 0, max: MAX_SCORE},
@@ -31,6 +31,13 @@ const findAdequateBand = ({soilType, crop}: Field): WaterBand | undefined =>
         band => band.status === 'adequate',
       )
     : undefined;
+
+const BAND_MARGIN_PCT = 5;
+
+const getBandDomain = ({minPct, maxPct}: WaterBand): Range => ({
+  min: minPct - BAND_MARGIN_PCT,
+  max: maxPct + BAND_MARGIN_PCT,
+});
 
 type Props = {field: Field};
 
@@ -63,7 +70,7 @@ export const TrendCard = ({field}: Props): ReactNode => {
       ) : (
         <TrendChart
           seriesList={seriesList}
-          minimumDomain={MINIMUM_DOMAINS[metric]}
+          minimumDomain={band ? getBandDomain(band) : MINIMUM_DOMAINS[metric]}
           band={band}
         />
       )}
