@@ -11,6 +11,7 @@ const BUNDLE_TIMEOUT_MS = 600_000;
 export const test = baseTest.extend({
   /** The dev server process, on a temporary database. */
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern
     async ({}, provide) => {
       const database = await createTemporaryDatabase();
       const server = spawnServer(
