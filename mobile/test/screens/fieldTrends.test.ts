@@ -183,9 +183,9 @@ describe('comparison', () => {
 
     expect(listRowTexts('Moisture')).toEqual([
       'Moisture',
-      'Down 7.5 %',
       '30.0 %',
       '22.5 %',
+      'Down 7.5 %',
     ]);
   });
 
@@ -196,11 +196,11 @@ describe('comparison', () => {
 
     expect(listRowTexts('Fungal root rot')).toEqual([
       'Fungal root rot',
-      'Up 50',
       '20',
       'Low',
       '70',
       'High',
+      'Up 50',
     ]);
   });
 
