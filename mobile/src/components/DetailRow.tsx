@@ -20,8 +20,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
   // A long label wraps beside the value; a long value moves to the next line.
-  label: {flexBasis: '38%', flexGrow: 1},
+  label: {maxWidth: '70%'},
 });
