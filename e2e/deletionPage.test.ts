@@ -73,7 +73,8 @@ test('a signed-in app learns of the deletion when it next opens', async ({
 }) => {
   await page.goto(previewUrl);
   await signIn(page, FARMER_EMAIL);
-  await page.waitForResponse(/analyses/);
+  await expect(getVisibleText(page, /^No fields yet/)).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
   const deletionPage = await context.newPage();
 
   await submitDeletion(deletionPage, server, 'en', TEST_LOGIN_CODE);

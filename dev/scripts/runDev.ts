@@ -9,7 +9,7 @@ Phone: install the development build once with "npm run android", run
 then open http://localhost:8081 from BhuNadi's launcher. See docs/android.md.
 `);
 
-// With these variables Expo contacts neither its own servers nor the LAN.
+// With these variables Expo starts without internet access and does not probe the LAN.
 runWithDevServer('expo start --dev-client --localhost --port 8081', {
   EXPO_OFFLINE: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
