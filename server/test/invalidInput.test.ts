@@ -68,6 +68,7 @@ test.each([
     'must be a number if and only if field.lon is; received null',
   ],
   ['field.soilTest', '[]', 'must be an object; received []'],
+  ['field', '[]', 'must be an object; received []'],
   ['field', '7', 'must be an object; received 7'],
   ['reading', 'null', 'must be an object; received null'],
 ])(
@@ -102,7 +103,7 @@ test.each([
 ])('deep nesting in %s is rejected by name', async path => {
   await analyseWithJson(path, DEEP_ARRAY_JSON).expect(
     400,
-    new RegExp(`"message":"${path}`),
+    new RegExp(`"message":"${path} must be`),
   );
 });
 
