@@ -13,7 +13,7 @@ import {normalizeSearchText} from '@bhunadi/common/src/searchText';
 /** The first name of each crop is displayed; the others are accepted as input. */
 export const CROP_NAMES = {en, hi, mr, gu, ta, te, kn, bn, pa};
 
-export const listCropNames = (cropId: CropId): string[] =>
+const listCropNames = (cropId: CropId): string[] =>
   Object.values(CROP_NAMES).flatMap(names => names[cropId]);
 
 const cropIdsByName = new Map(
@@ -31,3 +31,12 @@ export const resolveCropId = (
   isCropId(crop)
     ? crop
     : (cropIdsByName.get(normalizeSearchText(crop ?? '')) ?? null);
+
+/** Lists the crops that have `search` in one of their names, in the order of CROP_IDS. */
+export const searchCropIds = (search: string): CropId[] => {
+  const normalizedSearch = normalizeSearchText(search);
+  const matches = [...cropIdsByName].filter(([name]) =>
+    name.includes(normalizedSearch),
+  );
+  return [...new Set(matches.map(([, cropId]) => cropId))];
+};

@@ -1,18 +1,23 @@
-import {listCropNames, resolveCropId} from '@bhunadi/common/src/cropNames';
-import {normalizeSearchText} from '@bhunadi/common/src/searchText';
+import {resolveCropId, searchCropIds} from '@bhunadi/common/src/cropNames';
+import {
+  matchesSearch,
+  normalizeSearchText,
+} from '@bhunadi/common/src/searchText';
 import type {Field} from '@bhunadi/mobile/src/model/field/Field';
 
 type SearchableField = Pick<Field, 'name' | 'clientName' | 'crop'>;
 
-/** Normalization keeps this character, so a word cannot match across two values. */
-const VALUE_SEPARATOR = '|';
-
-const getSearchText = ({name, clientName, crop}: SearchableField): string => {
-  const cropId = resolveCropId(crop);
-  const cropNames = cropId ? listCropNames(cropId) : [crop];
-  return normalizeSearchText(
-    [name, clientName, ...cropNames].join(VALUE_SEPARATOR),
-  );
+const createWordMatcher = (
+  word: string,
+): ((field: SearchableField) => boolean) => {
+  const matchingCropIds = searchCropIds(word);
+  return ({name, clientName, crop}) => {
+    if (matchesSearch([name, clientName ?? '', crop ?? ''], word)) {
+      return true;
+    }
+    const cropId = resolveCropId(crop);
+    return cropId !== null && matchingCropIds.includes(cropId);
+  };
 };
 
 /** Keeps the fields in which every word of `search` occurs in the name, the client or the crop. */
@@ -21,11 +26,6 @@ export const searchFields = <Item extends SearchableField>(
   search: string,
 ): Item[] => {
   const words = search.split(/\s+/).map(normalizeSearchText).filter(Boolean);
-  if (words.length === 0) {
-    return fields;
-  }
-  return fields.filter(field => {
-    const searchText = getSearchText(field);
-    return words.every(word => searchText.includes(word));
-  });
+  const matchers = words.map(createWordMatcher);
+  return fields.filter(field => matchers.every(isMatch => isMatch(field)));
 };

@@ -1,9 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {listCropNames, resolveCropId} from '@bhunadi/common/src/cropNames';
-import {CROP_IDS} from '@bhunadi/common/src/crops';
-import {matchesSearch} from '@bhunadi/common/src/searchText';
+import {resolveCropId, searchCropIds} from '@bhunadi/common/src/cropNames';
 import type {PickerProps} from '@bhunadi/mobile/src/components/form/FormPicker';
 import type {Option} from '@bhunadi/mobile/src/components/inputs/OptionRow';
 import {SearchPicker} from '@bhunadi/mobile/src/screens/FieldFormScreen/components/SearchPicker';
@@ -13,9 +11,10 @@ export const CropPicker = (props: PickerProps<string>): ReactNode => {
   const {t} = useTranslation();
 
   const findOptions = (search: string): Option<string>[] => {
-    const cropOptions = CROP_IDS.filter(cropId =>
-      matchesSearch(listCropNames(cropId), search),
-    ).map(cropId => ({value: cropId, label: formatCrop(cropId, t)}));
+    const cropOptions = searchCropIds(search).map(cropId => ({
+      value: cropId,
+      label: formatCrop(cropId, t),
+    }));
     const isFreeText = search !== '' && resolveCropId(search) === null;
     return isFreeText
       ? [
