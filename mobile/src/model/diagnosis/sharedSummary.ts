@@ -4,8 +4,8 @@ import {MEASUREMENT_NAMES} from '@bhunadi/common/src/limits';
 import {getRiskLevel, MAX_SCORE} from '@bhunadi/common/src/riskLevel';
 import type {DiagnosisDetail} from '@bhunadi/mobile/src/model/diagnosis/Diagnosis';
 import {
+  formatWeatherCredit,
   listWeatherDetails,
-  WEATHER_LICENCE,
   WEATHER_SOURCE_URL,
 } from '@bhunadi/mobile/src/model/diagnosis/weatherDetails';
 import {formatCrop} from '@bhunadi/mobile/src/translations/formatCrop';
@@ -70,7 +70,7 @@ const formatWeather: SectionFormatter = ({diagnosis: {weather, climate}}, t) =>
         ...listWeatherDetails(weather, climate, t).map(
           ({label, value}) => `${label}: ${value}`,
         ),
-        `${t('weather.credit')} (${WEATHER_LICENCE}): ${WEATHER_SOURCE_URL}`,
+        `${formatWeatherCredit(t)}: ${WEATHER_SOURCE_URL}`,
       ];
 
 const formatIrrigation: SectionFormatter = ({diagnosis: {irrigation}}, t) =>

@@ -3,8 +3,10 @@ import type {TFunction} from 'i18next';
 import type {Climate, Weather} from '@bhunadi/common/src/api/analysisResult';
 import {formatMeasurement} from '@bhunadi/mobile/src/translations/formatMeasurement';
 
-/** The weather licence requires this name and link beside every display of the data. */
-export const WEATHER_LICENCE = 'CC BY 4.0';
+/** The weather licence requires this credit and WEATHER_SOURCE_URL beside every display of the data. */
+export const formatWeatherCredit = (t: TFunction): string =>
+  `${t('weather.credit')} (CC BY 4.0)`;
+
 export const WEATHER_SOURCE_URL = 'https://open-meteo.com/en/licence';
 
 type WeatherDetail = {label: string; value: string};

@@ -8,8 +8,8 @@ import {Card} from '@bhunadi/mobile/src/components/Card';
 import {DetailRow} from '@bhunadi/mobile/src/components/DetailRow';
 import {Text} from '@bhunadi/mobile/src/components/Text';
 import {
+  formatWeatherCredit,
   listWeatherDetails,
-  WEATHER_LICENCE,
   WEATHER_SOURCE_URL,
 } from '@bhunadi/mobile/src/model/diagnosis/weatherDetails';
 import type {Field} from '@bhunadi/mobile/src/model/field/Field';
@@ -45,12 +45,9 @@ export const WeatherCard = ({
         role="link"
         onPress={() => Linking.openURL(WEATHER_SOURCE_URL)}
         style={styles.link}>
-        <Text
-          variant="caption"
-          color={colors.primary}
-          style={
-            styles.linkText
-          }>{`${t('weather.credit')} (${WEATHER_LICENCE})`}</Text>
+        <Text variant="caption" color={colors.primary} style={styles.linkText}>
+          {formatWeatherCredit(t)}
+        </Text>
       </TouchableRipple>
     </Card>
   );
