@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 
-import type {Database} from '@bhunadi/mobile/src/persistence/Database';
+import type {AccountDatabase} from '@bhunadi/mobile/src/persistence/AccountDatabase';
 
 type Device = {
   id: string;
@@ -14,32 +14,28 @@ const DEVICE_COLUMNS = `
   id, bt_address AS btAddress, name, last_connected_at AS lastConnectedAt, firmware`;
 
 export const findLastConnectedDevice = async (
-  database: Database,
-  ownerId: string,
+  database: AccountDatabase,
 ): Promise<Device | null> => {
   const [device] = await database.queryRows<Device>(
     `SELECT ${DEVICE_COLUMNS} FROM devices
      WHERE id = (SELECT last_device_id FROM accounts WHERE id = :ownerId)`,
-    {ownerId},
   );
   return device ?? null;
 };
 
 const setLastDeviceId = async (
-  database: Database,
-  ownerId: string,
+  database: AccountDatabase,
   deviceId: string | null,
 ): Promise<void> => {
   await database.runStatement(
     'UPDATE accounts SET last_device_id = :deviceId WHERE id = :ownerId',
-    {ownerId, deviceId},
+    {deviceId},
   );
 };
 
 /** A known `btAddress` keeps its id. */
 export const saveConnectedDevice = (
-  database: Database,
-  ownerId: string,
+  database: AccountDatabase,
   {btAddress, name}: Pick<Device, 'btAddress' | 'name'>,
 ): Promise<Device> =>
   database.runTransaction(async transaction => {
@@ -49,19 +45,17 @@ export const saveConnectedDevice = (
        ON CONFLICT DO UPDATE SET name = :name, last_connected_at = :now
        RETURNING ${DEVICE_COLUMNS}`,
       {
-        ownerId,
         id: createUuid(),
         btAddress,
         name,
         now: new Date().toISOString(),
       },
     );
-    await setLastDeviceId(transaction, ownerId, device.id);
+    await setLastDeviceId(transaction, device.id);
     return device;
   });
 
 /** Keeps the device's row, because readings refer to it. */
 export const clearLastConnectedDevice = (
-  database: Database,
-  ownerId: string,
-): Promise<void> => setLastDeviceId(database, ownerId, null);
+  database: AccountDatabase,
+): Promise<void> => setLastDeviceId(database, null);

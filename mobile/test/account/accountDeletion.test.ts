@@ -2,6 +2,7 @@ import {
   deleteAccount,
   signOut,
 } from '@bhunadi/mobile/src/model/account/accountActions';
+import {scopeToAccount} from '@bhunadi/mobile/src/persistence/AccountDatabase';
 import {saveConnectedDevice} from '@bhunadi/mobile/src/persistence/deviceRepository';
 import {FAULTS} from '@bhunadi/mobile/test/fixtures/fakeTransport';
 import {
@@ -34,7 +35,7 @@ beforeEach(async () => {
   phone = await createSignedInPhone();
   await phone.analyseReading(await phone.insertReading());
   await phone.runMutation('deleteReading', (await phone.insertReading()).id);
-  await saveConnectedDevice(phone.database, TEST_PROFILE.id, {
+  await saveConnectedDevice(scopeToAccount(phone.database, TEST_PROFILE.id), {
     btAddress: 'AA',
     name: 'Probe',
   });

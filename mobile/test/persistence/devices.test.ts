@@ -1,3 +1,4 @@
+import {scopeToAccount} from '@bhunadi/mobile/src/persistence/AccountDatabase';
 import {
   clearLastConnectedDevice,
   findLastConnectedDevice,
@@ -13,23 +14,23 @@ import {
 } from '@bhunadi/mobile/test/fixtures/profile';
 
 let database;
+let otherDatabase;
 
 const saveDevice = (btAddress, name = 'Probe') =>
-  saveConnectedDevice(database, TEST_PROFILE.id, {btAddress, name});
+  saveConnectedDevice(database, {btAddress, name});
 
 beforeEach(async () => {
   const services = await createTestServices();
   await createSignedInStore(services);
-  database = services.database;
+  database = scopeToAccount(services.database, TEST_PROFILE.id);
+  otherDatabase = scopeToAccount(services.database, OTHER_PROFILE.id);
 });
 
 test('finds the device that connected last', async () => {
   await saveDevice('AA');
   const device = await saveDevice('BB');
 
-  expect(await findLastConnectedDevice(database, TEST_PROFILE.id)).toEqual(
-    device,
-  );
+  expect(await findLastConnectedDevice(database)).toEqual(device);
 });
 
 test('keeps the id of a known address', async () => {
@@ -45,13 +46,13 @@ test('does not fall back to an earlier device after the last is cleared', async 
   await saveDevice('AA');
   await saveDevice('BB');
 
-  await clearLastConnectedDevice(database, TEST_PROFILE.id);
+  await clearLastConnectedDevice(database);
 
-  expect(await findLastConnectedDevice(database, TEST_PROFILE.id)).toBeNull();
+  expect(await findLastConnectedDevice(database)).toBeNull();
 });
 
 test("does not find another account's device", async () => {
   await saveDevice('AA');
 
-  expect(await findLastConnectedDevice(database, OTHER_PROFILE.id)).toBeNull();
+  expect(await findLastConnectedDevice(otherDatabase)).toBeNull();
 });

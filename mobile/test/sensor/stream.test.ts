@@ -7,6 +7,7 @@ import {
 import {clearSamples} from '@bhunadi/mobile/src/model/sensor/sampleSlice';
 import {selectCapture} from '@bhunadi/mobile/src/model/sensor/selectCapture';
 import {connectDevice} from '@bhunadi/mobile/src/model/sensor/sensorActions';
+import {scopeToAccount} from '@bhunadi/mobile/src/persistence/AccountDatabase';
 import {findLastConnectedDevice} from '@bhunadi/mobile/src/persistence/deviceRepository';
 import {
   advanceTime,
@@ -45,8 +46,7 @@ test('a capture has the id of the stored device', async () => {
   const {sendData, getState, services} = await setUpStream();
   await sendData(LINE.repeat(5));
   const device = await findLastConnectedDevice(
-    services.database,
-    getState().account.profile!.id,
+    scopeToAccount(services.database, getState().account.profile!.id),
   );
   expect(selectCapture(getState())!.deviceId).toBe(device!.id);
 });

@@ -1,3 +1,4 @@
+import {getAccountDatabase} from '@bhunadi/mobile/src/model/account/getAccountDatabase';
 import type {AppThunk} from '@bhunadi/mobile/src/model/appThunk';
 import {receiveLine} from '@bhunadi/mobile/src/model/sensor/receiveLine';
 import {refreshBluetoothStatus} from '@bhunadi/mobile/src/model/sensor/sensorActions';
@@ -24,10 +25,9 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 const saveDevice =
   ({address, name}: SensorDevice): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {database}) => {
-    const {profile} = getState().account;
-    if (profile) {
-      const {id} = await saveConnectedDevice(database, profile.id, {
+  async (dispatch, getState) => {
+    if (getState().account.profile) {
+      const {id} = await saveConnectedDevice(dispatch(getAccountDatabase()), {
         btAddress: address,
         name,
       });

@@ -1,5 +1,6 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 
+import {getAccountDatabase} from '@bhunadi/mobile/src/model/account/getAccountDatabase';
 import {clearSamples} from '@bhunadi/mobile/src/model/sensor/sampleSlice';
 import {
   reconnectSensor,
@@ -18,14 +19,14 @@ export const addLifecycleListener = (startListening: StartListening): void => {
     matcher: isAnyOf(startSensorConnection, stopSensorConnection),
     effect: async (action, api) => {
       api.cancelActiveListeners();
-      const {database, sensorLink} = api.extra;
+      const {sensorLink} = api.extra;
       const {profile} = api.getState().account;
       if (stopSensorConnection.match(action) || !profile) {
         return;
       }
 
       const device = await api.pause(
-        findLastConnectedDevice(database, profile.id),
+        findLastConnectedDevice(api.dispatch(getAccountDatabase())),
       );
       if (device) {
         api.dispatch(

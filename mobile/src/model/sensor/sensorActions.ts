@@ -1,5 +1,6 @@
 import {createAction} from '@reduxjs/toolkit';
 
+import {getAccountDatabase} from '@bhunadi/mobile/src/model/account/getAccountDatabase';
 import type {AppThunk} from '@bhunadi/mobile/src/model/appThunk';
 import {sensorSlice} from '@bhunadi/mobile/src/model/sensor/sensorSlice';
 import {clearLastConnectedDevice} from '@bhunadi/mobile/src/persistence/deviceRepository';
@@ -68,11 +69,9 @@ export const connectDevice =
 
 /** Disconnects and stops reconnecting. The device stays paired with the phone. */
 export const forgetDevice =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, {database}) => {
+  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     dispatch(actions.clearSelectedDevice());
-    const {profile} = getState().account;
-    if (profile) {
-      await clearLastConnectedDevice(database, profile.id);
+    if (getState().account.profile) {
+      await clearLastConnectedDevice(dispatch(getAccountDatabase()));
     }
   };
