@@ -57,7 +57,7 @@ test.each(['Waterlogged soil', 'Hot dry soil', 'Saline soil'])(
 
 test('"Probe in air" gives the air warning', async () => {
   expect(selectCaptureWarning(await streamDevice('Probe in air', 5_000))).toBe(
-    'probeInAir',
+    'sensorInAir',
   );
 });
 

@@ -120,7 +120,7 @@ describe('stability', () => {
   });
 
   test.each([
-    ['a probe in air', 'probeInAir', repeatLine(AIR_LINE, 5)],
+    ['a probe in air', 'sensorInAir', repeatLine(AIR_LINE, 5)],
     [
       'a probe that was just inserted',
       'unstable',

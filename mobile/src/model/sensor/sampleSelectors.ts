@@ -50,12 +50,12 @@ export const selectIsConnectionWeak = (state: RootState): boolean => {
 /** Returns the reason why a capture needs the user's confirmation. */
 export const selectCaptureWarning = (
   state: RootState,
-): 'probeInAir' | 'unstable' | null => {
+): 'sensorInAir' | 'unstable' | null => {
   if (!selectCanCapture(state)) {
     return null;
   }
   if (isSensorInAir(averageSamples(state.samples.recentSamples))) {
-    return 'probeInAir';
+    return 'sensorInAir';
   }
   const isStable = MEASUREMENT_NAMES.every(name =>
     selectIsValueStable(state, name),

@@ -23,7 +23,7 @@ export const ConnectionCard = (): ReactNode => {
 
   if (selectedDevice === null) {
     return (
-      <Card title={t('device.probe')} badge={<ConnectionBadge />}>
+      <Card title={t('device.sensor')} badge={<ConnectionBadge />}>
         <Text>{t('device.instructions')}</Text>
       </Card>
     );

@@ -13,7 +13,7 @@ export const SensorCard = (): ReactNode => {
   const deviceName = useAppSelector(state => state.sensor.selectedDevice?.name);
 
   return (
-    <Card title={deviceName ?? t('device.probe')} badge={<ConnectionBadge />}>
+    <Card title={deviceName ?? t('device.sensor')} badge={<ConnectionBadge />}>
       <Button
         variant="secondary"
         icon="swap-horizontal"
